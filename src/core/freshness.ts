@@ -1,0 +1,55 @@
+import type {Level} from './levels';
+import {MINUTE} from './seoulTime';
+import type {LiveSnapshot} from './wire/crowds';
+
+const FETCH_GOES_STALE = 15 * MINUTE;
+/** Readings arrive about 30 minutes old, and the feed can freeze while answering. */
+const MEASUREMENT_GOES_STALE = 60 * MINUTE;
+
+export type Reading = {
+  level: Level;
+  popMin: number;
+  popMax: number;
+  observedAt: number;
+  fetchedAt: number;
+  stale: boolean;
+};
+
+/** The readings worth showing, by area. An area left out has "No data". */
+export function currentReadings(
+  snapshots: readonly LiveSnapshot[],
+  now: number,
+): Map<string, Reading> {
+  const newest = Math.max(...snapshots.map(row => Date.parse(row.observedAt)));
+  const readings = new Map<string, Reading>();
+  for (const {neighborhoodId, level, popMin, popMax, ...times} of snapshots) {
+    const observedAt = Date.parse(times.observedAt);
+    const fetchedAt = Date.parse(times.fetchedAt);
+    if (newest - observedAt > MEASUREMENT_GOES_STALE) continue;
+    readings.set(neighborhoodId, {
+      level,
+      popMin,
+      popMax,
+      observedAt,
+      fetchedAt,
+      stale:
+        now - fetchedAt > FETCH_GOES_STALE ||
+        now - observedAt > MEASUREMENT_GOES_STALE,
+    });
+  }
+  return readings;
+}
+
+export type FeedAge = {updatedAt: number; measuredAt: number; delayed: boolean};
+
+export function feedAge(
+  readings: ReadonlyMap<string, Reading>,
+): FeedAge | null {
+  const all = [...readings.values()];
+  if (all.length === 0) return null;
+  return {
+    updatedAt: Math.max(...all.map(reading => reading.fetchedAt)),
+    measuredAt: Math.max(...all.map(reading => reading.observedAt)),
+    delayed: all.every(reading => reading.stale),
+  };
+}

@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+import {HOURS_IN_WEEK} from '../seoulTime';
+import {
+  AreaIdSchema,
+  CountSchema,
+  DateSchema,
+  LatLngSchema,
+  LevelSchema,
+  TimestampSchema,
+} from './fields';
+
+const RingsSchema = v.array(v.array(v.tuple([v.number(), v.number()])));
+
+export const NeighborhoodSchema = v.object({
+  id: AreaIdSchema,
+  name: v.string(),
+  nameKo: v.string(),
+  district: v.string(),
+  districtKo: v.string(),
+  areaM2: v.number(),
+  /** A point inside the shape. */
+  centroid: LatLngSchema,
+  polygon: v.variant('type', [
+    v.object({type: v.literal('Polygon'), coordinates: RingsSchema}),
+    v.object({
+      type: v.literal('MultiPolygon'),
+      coordinates: v.array(RingsSchema),
+    }),
+  ]),
+});
+export type Neighborhood = v.InferOutput<typeof NeighborhoodSchema>;
+
+export const LiveSnapshotSchema = v.object({
+  neighborhoodId: AreaIdSchema,
+  level: LevelSchema,
+  popMin: CountSchema,
+  popMax: CountSchema,
+  observedAt: TimestampSchema,
+  fetchedAt: TimestampSchema,
+});
+export type LiveSnapshot = v.InferOutput<typeof LiveSnapshotSchema>;
+
+export const TypicalPatternSchema = v.object({
+  neighborhoodId: AreaIdSchema,
+  weekday: CountSchema,
+  hour: CountSchema,
+  meanScore: v.number(),
+  level: v.nullable(LevelSchema),
+  sampleCount: CountSchema,
+  dayCount: CountSchema,
+});
+export type TypicalPattern = v.InferOutput<typeof TypicalPatternSchema>;
+
+const SlotsSchema = v.pipe(v.string(), v.length(HOURS_IN_WEEK));
+
+/** Every area's week, packed by `packWeek`. An area with no history may be absent. */
+export const CityWeekSchema = v.object({
+  recordingSince: v.nullable(DateSchema),
+  areas: v.record(v.string(), v.tuple([SlotsSchema, SlotsSchema])),
+});
+export type CityWeek = v.InferOutput<typeof CityWeekSchema>;
+
+export const GridCellSchema = v.object({
+  id: v.string(),
+  neighborhoodId: AreaIdSchema,
+  center: LatLngSchema,
+  residents: CountSchema,
+  /** The city hid the whole figure, as it does for 3 people or fewer. */
+  masked: v.boolean(),
+  dataDate: DateSchema,
+});
+export type GridCell = v.InferOutput<typeof GridCellSchema>;

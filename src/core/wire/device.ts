@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import {
+  AreaIdSchema,
+  ClockSchema,
+  CountSchema,
+  LevelSchema,
+  TimestampSchema,
+  UuidSchema,
+} from './fields';
+
+export const DEVICE_HEADER = 'X-Device-Id';
+
+export const LANGUAGES = ['en', 'ko'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const DeviceSettingsSchema = v.object({
+  pushToken: v.nullable(v.pipe(v.string(), v.maxLength(512))),
+  platform: v.picklist(['android', 'ios', 'web']),
+  language: v.picklist(LANGUAGES),
+});
+export type DeviceSettings = v.InferOutput<typeof DeviceSettingsSchema>;
+
+export const StarSchema = v.object({
+  neighborhoodId: AreaIdSchema,
+  createdAt: TimestampSchema,
+  quietAlert: v.boolean(),
+  briefing: v.boolean(),
+  briefingTime: ClockSchema,
+  earlyWarn: v.boolean(),
+});
+export type Star = v.InferOutput<typeof StarSchema>;
+
+export const NewReportSchema = v.object({
+  id: UuidSchema,
+  neighborhoodId: AreaIdSchema,
+  level: LevelSchema,
+  createdAt: TimestampSchema,
+});
+export type NewReport = v.InferOutput<typeof NewReportSchema>;
+
+export const ReportCountsSchema = v.object({
+  quiet: CountSchema,
+  normal: CountSchema,
+  busy: CountSchema,
+  crowded: CountSchema,
+});
+export type ReportCounts = v.InferOutput<typeof ReportCountsSchema>;
+
+export const PushMessageSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(['quiet', 'warning', 'briefing']),
+  title: v.string(),
+  body: v.string(),
+  /** What a tap opens; null for a briefing of several stars. */
+  neighborhoodId: v.nullable(AreaIdSchema),
+  createdAt: TimestampSchema,
+  expiresAt: TimestampSchema,
+});
+export type PushMessage = v.InferOutput<typeof PushMessageSchema>;

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import {LEVELS} from '../levels';
+import {seoulInstant} from '../seoulTime';
+
+export const AreaIdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(32));
+export const LevelSchema = v.picklist(LEVELS);
+export const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+export const UuidSchema = v.pipe(v.string(), v.uuid());
+export const LatLngSchema = v.object({lat: v.number(), lng: v.number()});
+
+export const DateSchema = v.pipe(
+  v.string(),
+  v.isoDate('Expected a date as YYYY-MM-DD'),
+  v.check(date => !Number.isNaN(seoulInstant(date)), 'No such date'),
+);
+
+export const ClockSchema = v.pipe(
+  v.string(),
+  v.isoTime('Expected a time as HH:mm'),
+);
+
+export const TimestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp('Expected an ISO 8601 time with an offset'),
+  v.check(time => !Number.isNaN(Date.parse(time)), 'No such time'),
+);
