@@ -57,3 +57,18 @@ export const PushMessageSchema = v.object({
   expiresAt: TimestampSchema,
 });
 export type PushMessage = v.InferOutput<typeof PushMessageSchema>;
+
+/** All that the server holds for a device. */
+export const DeviceRecordSchema = v.object({
+  deviceId: UuidSchema,
+  ...DeviceSettingsSchema.entries,
+  platform: v.nullable(DeviceSettingsSchema.entries.platform),
+  /** The latest quiet alert or early warning, by neighborhood. */
+  lastAlertAt: v.record(v.string(), TimestampSchema),
+  /** The latest briefing, by its time of day. */
+  lastBriefingAt: v.record(v.string(), TimestampSchema),
+  stars: v.array(StarSchema),
+  reports: v.array(NewReportSchema),
+  messages: v.array(PushMessageSchema),
+});
+export type DeviceRecord = v.InferOutput<typeof DeviceRecordSchema>;

@@ -1,0 +1,15 @@
+import type {Areas} from './areas/loadAreas';
+import type {Db} from './db/queries';
+import type {Log} from './log';
+import type {Settings} from './settings';
+
+/** What every feature is handed. */
+export type Context = {
+  settings: Settings;
+  db: Db;
+  areas: Areas;
+  now: () => number;
+  log: Log;
+  /** Aborted when the server is stopping. */
+  stopping: AbortSignal;
+};

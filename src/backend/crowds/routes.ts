@@ -1,0 +1,35 @@
+import {packWeek} from '../../core/typical';
+import type {CityWeek} from '../../core/wire/crowds';
+import {API} from '../http/api';
+import {preparedPer} from '../http/preparedReply';
+import {unknownArea} from '../http/refusal';
+import type {Router} from '../http/router';
+import type {Services} from '../services';
+
+export function crowdRoutes(router: Router, services: Services) {
+  const {areas, crowds, typical} = services;
+
+  const slowReply = preparedPer({sharedSeconds: 300});
+  router.read(API.neighborhoods, () =>
+    slowReply('neighborhoods', 0, () => [...areas.values()]),
+  );
+
+  const liveReply = preparedPer({sharedSeconds: 15, smallest: true});
+  router.read(API.snapshots, () =>
+    liveReply('', crowds.version(), crowds.rows),
+  );
+
+  const cityWeek = (): CityWeek => ({
+    recordingSince: typical.extent().since,
+    areas: Object.fromEntries(
+      [...areas.keys()]
+        .filter(typical.has)
+        .map(id => [id, packWeek(typical.weekOf(id))]),
+    ),
+  });
+  router.read(API.patterns, ({query: {neighborhoodId: id}}) => {
+    if (!id) return slowReply('week', typical.version(), cityWeek);
+    if (!areas.has(id) && !typical.has(id)) throw unknownArea(404, id);
+    return slowReply(id, typical.version(), () => typical.patternsOf(id));
+  });
+}

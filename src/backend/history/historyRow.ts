@@ -1,0 +1,106 @@
+import {LEVELS, type Level} from '../../core/levels';
+import {searchKey} from '../../core/search';
+import {seoulInstant} from '../../core/seoulTime';
+import {AREA_CODE} from '../areas/areaCode';
+import {reasonOf} from '../errors';
+import {LEVELS_BY_CITY_WORD} from '../providers/fields';
+import {MAX_HEAD_COUNT, type Measurement} from './measurement';
+import {parseTimeCell, type DateOrder} from './timeCell';
+
+export const HISTORY_COLUMNS = [
+  'area_code',
+  'observed_at',
+  'level',
+  'pop_min',
+  'pop_max',
+] as const;
+
+export type RowRules = {dateOrder?: DateOrder; notAfter?: number};
+
+const EARLIEST = seoulInstant('2000-01-01');
+const REMEMBERED_CELLS = 10_000;
+
+const LEVELS_BY_WORD = new Map<string, Level>([
+  ...LEVELS.map(level => [level, level] as const),
+  ...[...LEVELS_BY_CITY_WORD].map(
+    ([word, level]) => [searchKey(word), level] as const,
+  ),
+]);
+
+function parseCode(cell: string) {
+  const code = cell.toUpperCase();
+  if (!AREA_CODE.test(code)) throw new Error('is not a code such as POI007');
+  return code;
+}
+
+function parseLevel(cell: string) {
+  const level = LEVELS_BY_WORD.get(searchKey(cell));
+  if (level) return level;
+  throw new Error(
+    `is not one of ${[...LEVELS, ...LEVELS_BY_CITY_WORD.keys()].join(', ')}. If it looks garbled, save the file as "CSV UTF-8"`,
+  );
+}
+
+function parseHeadCount(cell: string) {
+  // People are whole, so a mark before three digits can only group thousands.
+  const [, digits] =
+    /^([1-9]\d{0,2}(?:[,.'’\s]\d{3})+|\d+)(?:[.,]00?)?$/.exec(cell) ?? [];
+  const count = Number(digits?.replace(/\D/g, ''));
+  if (count <= MAX_HEAD_COUNT) return count;
+  throw new Error('is not a number of people');
+}
+
+/** Reads rows of the given header. A fault's message names the column and the value. */
+export function createRowReader(header: string[], rules: RowRules) {
+  function reader<Value>(name: string, parse: (cell: string) => Value) {
+    const keys = header.map(searchKey);
+    const index = keys.indexOf(searchKey(name));
+    if (index < 0) throw new Error(`the header has no ${name} column`);
+    if (keys.lastIndexOf(searchKey(name)) > index) {
+      throw new Error(`the header has two ${name} columns`);
+    }
+    // A few hundred values make up nearly every cell of a file.
+    const known = new Map<string, Value>();
+    return (cells: string[]) => {
+      const cell = cells[index]?.trim();
+      if (!cell) throw new Error(`${name} is empty`);
+      try {
+        if (known.size > REMEMBERED_CELLS) known.clear();
+        const value = known.get(cell) ?? parse(cell);
+        known.set(cell, value);
+        return value;
+      } catch (error) {
+        const shown = JSON.stringify(cell.slice(0, 40));
+        throw new Error(`${name} ${shown} ${reasonOf(error)}`, {cause: error});
+      }
+    };
+  }
+
+  const codeOf = reader('area_code', parseCode);
+  const timeOf = reader('observed_at', cell => {
+    const time = parseTimeCell(cell, rules.dateOrder);
+    if (time < EARLIEST) throw new Error('is before the year 2000');
+    if (time > (rules.notAfter ?? Infinity))
+      throw new Error('is in the future');
+    return time;
+  });
+  const levelOf = reader('level', parseLevel);
+  const minOf = reader('pop_min', parseHeadCount);
+  const maxOf = reader('pop_max', parseHeadCount);
+
+  return (cells: string[]): Measurement => {
+    // An unquoted 10,000 would otherwise be read as 10 and 0.
+    if (cells.slice(header.length).some(cell => cell.trim())) {
+      throw new Error('the row has more cells than the header');
+    }
+    const row = {
+      neighborhoodId: codeOf(cells),
+      observedAt: timeOf(cells),
+      level: levelOf(cells),
+      popMin: minOf(cells),
+      popMax: maxOf(cells),
+    };
+    if (row.popMin > row.popMax) throw new Error('pop_min is above pop_max');
+    return row;
+  };
+}

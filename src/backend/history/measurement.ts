@@ -1,0 +1,12 @@
+import type {Level} from '../../core/levels';
+
+export const MAX_HEAD_COUNT = 100_000_000;
+
+/** One reading as the city measured it. The area and the time identify it. */
+export type Measurement = {
+  neighborhoodId: string;
+  observedAt: number;
+  level: Level;
+  popMin: number;
+  popMax: number;
+};

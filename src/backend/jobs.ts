@@ -1,0 +1,48 @@
+import {DAY, HOUR, MINUTE} from '../core/seoulTime';
+import {evaluateAlerts} from './alerts/evaluateAlerts';
+import {forgetExpiredMessages} from './alerts/outbox';
+import type {PushChannel} from './alerts/pushChannel';
+import {forgetSpentLimits} from './alerts/recipients';
+import {archiveDays} from './history/archiveDays';
+import {forgetOldReports} from './reports/reportRecords';
+import type {Job} from './scheduler';
+import type {Services} from './services';
+import {topUpSampleHistory} from './standIn/sampleHistory';
+
+export function createJobs(
+  services: Services,
+  channel: PushChannel,
+  inventsHistory: boolean,
+) {
+  const {db, now, settings} = services;
+  return {
+    sweep: {
+      every: settings.POLL_SECONDS * 1000,
+      run: services.sweep,
+      followedBy: 'alerts',
+    },
+    alerts: {
+      every: 5 * MINUTE,
+      run: () => evaluateAlerts(services, channel),
+    },
+    forecasts: {
+      every: 15 * MINUTE,
+      // 57 failing regions, 12 times a day, stay within 1,000 calls.
+      afterFailure: 2 * HOUR,
+      run: services.updateForecasts,
+    },
+    grid: {every: DAY, afterFailure: 2 * HOUR, run: services.grid.update},
+    housekeeping: {
+      every: 5 * MINUTE,
+      async run() {
+        await forgetOldReports(db, now());
+        await forgetExpiredMessages(db, now());
+        await forgetSpentLimits(db, now());
+        if (inventsHistory) await topUpSampleHistory(services);
+        if (settings.source === 'live' && !settings.DATABASE_URL) {
+          await archiveDays(services);
+        }
+      },
+    },
+  } satisfies Record<string, Job>;
+}

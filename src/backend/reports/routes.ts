@@ -1,0 +1,37 @@
+import {isKnownArea} from '../areas/knownArea';
+import {API} from '../http/api';
+import {Refusal, unknownArea} from '../http/refusal';
+import type {Router} from '../http/router';
+import type {Services} from '../services';
+import {addReport} from './reportRecords';
+
+export function reportRoutes(router: Router, services: Services) {
+  const {db, areas, now, reportCounts} = services;
+
+  router.read(API.reportCounts, ({query: {neighborhoodId: id}}) => {
+    if (!isKnownArea(services, id)) throw unknownArea(404, id);
+    return reportCounts.replyFor(id);
+  });
+
+  router.device(API.addReport, async (deviceId, {body: report}) => {
+    if (!areas.has(report.neighborhoodId)) {
+      throw unknownArea(400, report.neighborhoodId);
+    }
+    const outcome = await addReport(db, deviceId, report, now());
+    if (outcome === 'tooSoon') {
+      throw new Refusal(
+        429,
+        'REPORT_TOO_SOON',
+        'A device may report a neighborhood once every 30 minutes.',
+      );
+    }
+    if (outcome === 'tooOld') {
+      throw new Refusal(
+        400,
+        'REPORT_TOO_OLD',
+        'The report is over 24 hours old.',
+      );
+    }
+    reportCounts.clear();
+  });
+}

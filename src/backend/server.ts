@@ -1,0 +1,99 @@
+import {createOutboxChannel} from './alerts/outbox';
+import type {PushChannel} from './alerts/pushChannel';
+import {loadAreas} from './areas/loadAreas';
+import type {Context} from './context';
+import {openDatabase} from './db/openDatabase';
+import {OperatorError, reasonOf} from './errors';
+import {importRecording} from './history/importHistory';
+import {buildApp} from './http/buildApp';
+import {createJobs} from './jobs';
+import {createRedactor, type Log} from './log';
+import {WEB_ROOT} from './paths';
+import {chooseProviders} from './providers/chooseProviders';
+import {runScheduler} from './scheduler';
+import {createServices} from './services';
+import type {Settings} from './settings';
+import type {StandInData} from './standIn/buildStandIn';
+import {topUpSampleHistory} from './standIn/sampleHistory';
+
+export type ServerOptions = {
+  log: Log;
+  now?: () => number;
+  webRoot?: string;
+  pushChannel?: PushChannel;
+  adjustStandIn?: (data: StandInData) => StandInData;
+  /** False leaves the sample source without its nine weeks. */
+  sampleHistory?: boolean;
+};
+
+/** Loads the areas and the history, and only then listens. No job runs until `runJobs`. */
+export async function startServer(settings: Settings, options: ServerOptions) {
+  const {now = Date.now, webRoot = WEB_ROOT, sampleHistory = true} = options;
+  const {source, RECORDING, HOST: host, PORT: port} = settings;
+  const redact = createRedactor([
+    settings.SEOUL_API_KEY,
+    settings.TOUR_API_KEY,
+  ]);
+  const log: Log = line => options.log(redact(line));
+
+  const stop = new AbortController();
+  const undoSteps: (() => PromiseLike<unknown>)[] = [];
+  async function close() {
+    stop.abort();
+    for (const undo of undoSteps.splice(0).reverse()) await undo();
+  }
+
+  try {
+    const areas = await loadAreas(settings);
+    const database = await openDatabase(settings);
+    undoSteps.push(database.close);
+    log(`Using ${database.name}`);
+    const {db} = database;
+    const context: Context = {
+      settings,
+      db,
+      areas,
+      now,
+      log,
+      stopping: stop.signal,
+    };
+
+    if (source === 'recording' && RECORDING)
+      await importRecording(context, RECORDING);
+    const inventsHistory = source === 'sample' && sampleHistory;
+    if (inventsHistory) await topUpSampleHistory(context);
+
+    const providers = await chooseProviders(context, options.adjustStandIn);
+    undoSteps.push(providers.close);
+    const services = createServices(context, providers, redact);
+    await services.synchronize();
+    const channel = options.pushChannel ?? createOutboxChannel(db);
+    const jobs = createJobs(services, channel, inventsHistory);
+
+    // The stand-in answers at once, so even the first visitor finds every screen filled.
+    if (source !== 'live' && (await database.leads())) {
+      await Promise.all([
+        jobs.sweep.run(),
+        jobs.forecasts.run(),
+        jobs.grid.run(),
+      ]);
+    }
+
+    const app = await buildApp(services, webRoot);
+    undoSteps.push(() => app.close());
+    const url = await app.listen({host, port}).catch(error => {
+      throw new OperatorError(
+        `Cannot listen on ${host}:${port} (${reasonOf(error)}). Set another PORT or HOST.`,
+      );
+    });
+
+    function runJobs() {
+      const finished = runScheduler(services, database, jobs);
+      undoSteps.push(() => finished);
+    }
+    return {url, services, jobs, runJobs, close};
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

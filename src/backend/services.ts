@@ -1,0 +1,45 @@
+import type {Context} from './context';
+import {createCollector} from './crowds/collector';
+import {createLiveCrowds} from './crowds/liveCrowds';
+import {createForecastLoader} from './forecasts/forecastLoader';
+import {createForecastStore} from './forecasts/forecastStore';
+import {createPopulationGrid} from './grid/populationGrid';
+import {createTypicalValues} from './history/typicalValues';
+import type {Redact} from './log';
+import type {Providers} from './providers/chooseProviders';
+import {createReportCounts} from './reports/reportCounts';
+import {createFeedLog} from './status/feedLog';
+
+export type Services = ReturnType<typeof createServices>;
+
+export function createServices(
+  context: Context,
+  {seoul, tourism}: Providers,
+  redact: Redact,
+) {
+  const feedLog = createFeedLog(context, redact);
+  const crowds = createLiveCrowds(context);
+  const typical = createTypicalValues(context);
+  const forecasts = createForecastStore(context);
+  const grid = createPopulationGrid(context, seoul, feedLog);
+
+  return {
+    ...context,
+    feedLog,
+    crowds,
+    typical,
+    forecasts,
+    grid,
+    reportCounts: createReportCounts(context),
+    sweep: createCollector(context, seoul, crowds, feedLog),
+    updateForecasts: createForecastLoader(context, tourism, forecasts, feedLog),
+
+    /** Brings memory and the database into step, whichever server runs the jobs. */
+    async synchronize() {
+      await crowds.save();
+      for (const held of [crowds, typical, forecasts, grid, feedLog]) {
+        await held.refresh();
+      }
+    },
+  };
+}

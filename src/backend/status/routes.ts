@@ -1,0 +1,25 @@
+import type {Status} from '../../core/wire/status';
+import {API} from '../http/api';
+import {preparedPer} from '../http/preparedReply';
+import type {Router} from '../http/router';
+import type {Services} from '../services';
+
+export function statusRoutes(
+  router: Router,
+  {settings, feedLog, typical}: Services,
+) {
+  const replyFor = preparedPer({sharedSeconds: 0});
+  router.read(API.status, () => {
+    const status: Status = {
+      source: settings.source,
+      approximateOutlines: !settings.AREAS_FILE,
+      feeds: {
+        crowds: feedLog.statusOf('crowds'),
+        grid: feedLog.statusOf('grid'),
+        forecasts: feedLog.statusOf('forecasts'),
+      },
+      history: typical.extent(),
+    };
+    return replyFor('', JSON.stringify(status), () => status);
+  });
+}
