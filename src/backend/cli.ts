@@ -31,6 +31,8 @@ const SOURCE_NAMES = {
   sample: 'sample data',
 };
 
+const STOP_WITHIN_MS = 10_000;
+
 function loadSettings() {
   if (existsSync('.env')) process.loadEnvFile();
   return readSettings(process.env);
@@ -51,6 +53,8 @@ async function serve() {
   });
   console.log(`Seoul Congestion Map is ready at ${server.url}`);
   await signalled;
+  // A database that has stopped answering must not keep the process alive.
+  setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
   await server.close();
   console.log('Stopped.');
 }

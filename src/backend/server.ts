@@ -91,7 +91,7 @@ export async function startServer(settings: Settings, options: ServerOptions) {
       const finished = runScheduler(services, database, jobs);
       undoSteps.push(() => finished);
     }
-    return {url, services, jobs, runJobs, close};
+    return {url, app, services, jobs, runJobs, close};
   } catch (error) {
     await close();
     throw error;

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
-import {parseZip} from 'shpjs';
+import JSZip from 'jszip';
+import {combine, parseDbf, parseShp} from 'shpjs';
 import * as v from 'valibot';
 import {
   boundsOf,
@@ -61,13 +62,31 @@ function boundaryOf(feature: unknown, index: number): Boundary {
   return {id, nameKo: properties.AREA_NM, shape: roundShape(shape)};
 }
 
+/** Not shpjs's own unzipping, which checks no checksum and never returns from a cut-off file. */
+async function featuresIn(bytes: Buffer) {
+  const zip = await JSZip.loadAsync(bytes, {checkCRC32: true}).catch(() => {
+    throw new Error('it is not a zip, or it is damaged');
+  });
+  const partsNamed = (extension: string) =>
+    zip.file(new RegExp(`^(?!__MACOSX/).*\\.${extension}$`, 'i'));
+  if (partsNamed('shp').length !== 1 || partsNamed('dbf').length !== 1) {
+    throw new Error('it does not hold one shapefile, with its .shp and .dbf');
+  }
+  const [shp, dbf, prj, cpg] = await Promise.all(
+    ['shp', 'dbf', 'prj', 'cpg'].map(async name =>
+      partsNamed(name)[0]?.async('nodebuffer'),
+    ),
+  );
+  const shapes = parseShp(shp!, prj);
+  const records = parseDbf(dbf!, cpg ?? Buffer.from('UTF-8'));
+  if (shapes.length !== records.length) {
+    throw new Error('its outlines and its names differ in number');
+  }
+  return combine([shapes, records]).features;
+}
+
 async function boundariesIn(zip: Buffer): Promise<Boundary[]> {
-  const layers = [
-    await parseZip(zip).catch(error => {
-      throw new Error(`it is not a whole shapefile zip (${reasonOf(error)})`);
-    }),
-  ].flat();
-  const boundaries = layers.flatMap(layer => layer.features).map(boundaryOf);
+  const boundaries = (await featuresIn(zip)).map(boundaryOf);
   if (boundaries.length === 0) throw new Error('it holds no areas');
   const repeated = boundaries.find(
     ({id}, index) => boundaries.findIndex(other => other.id === id) < index,

@@ -1,10 +1,13 @@
 import {LEVELS, type Level} from '../../core/levels';
 import {searchKey} from '../../core/search';
-import {seoulInstant} from '../../core/seoulTime';
 import {AREA_CODE} from '../areas/areaCode';
 import {reasonOf} from '../errors';
 import {LEVELS_BY_CITY_WORD} from '../providers/fields';
-import {MAX_HEAD_COUNT, type Measurement} from './measurement';
+import {
+  EARLIEST_READING,
+  MAX_HEAD_COUNT,
+  type Measurement,
+} from './measurement';
 import {parseTimeCell, type DateOrder} from './timeCell';
 
 export const HISTORY_COLUMNS = [
@@ -17,7 +20,6 @@ export const HISTORY_COLUMNS = [
 
 export type RowRules = {dateOrder?: DateOrder; notAfter?: number};
 
-const EARLIEST = seoulInstant('2000-01-01');
 const REMEMBERED_CELLS = 10_000;
 
 const LEVELS_BY_WORD = new Map<string, Level>([
@@ -79,7 +81,7 @@ export function createRowReader(header: string[], rules: RowRules) {
   const codeOf = reader('area_code', parseCode);
   const timeOf = reader('observed_at', cell => {
     const time = parseTimeCell(cell, rules.dateOrder);
-    if (time < EARLIEST) throw new Error('is before the year 2000');
+    if (time < EARLIEST_READING) throw new Error('is before the year 2000');
     if (time > (rules.notAfter ?? Infinity))
       throw new Error('is in the future');
     return time;

@@ -34,7 +34,8 @@ async function findLayout(path: string) {
     head = Buffer.concat([head, chunk]);
     if (head.length >= HEAD_BYTES) break;
   }
-  const encoding = chardet.detect(head) ?? 'utf8';
+  // Korean Excel saves CP949. A start in plain ASCII says nothing of what follows.
+  const encoding = chardet.detect(head)?.replace('ASCII', 'UTF-8') ?? 'UTF-8';
   const lines = iconv.decode(head, encoding).split(/\r\n|\r|\n/);
   for (const [index, line] of lines.entries()) {
     const delimiter = [',', ';', '\t', '|'].find(mark => {

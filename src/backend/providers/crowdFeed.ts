@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import {MINUTE, seoulInstant} from '../../core/seoulTime';
 import {CountSchema} from '../../core/wire/fields';
-import {MAX_HEAD_COUNT, type Measurement} from '../history/measurement';
+import {
+  EARLIEST_READING,
+  MAX_HEAD_COUNT,
+  type Measurement,
+} from '../history/measurement';
 import {LEVELS_BY_CITY_WORD, NumeralSchema} from './fields';
 import {ask, parseReply, ProviderFault, type Provider} from './request';
 import {assertNoData, seoulUrl} from './seoulOpenData';
@@ -55,7 +59,9 @@ export function readCrowdReply(
     PPLTN_TIME.slice(0, 10),
     PPLTN_TIME.slice(11),
   );
-  return level && popMin <= popMax && observedAt <= now + CLOCK_TOLERANCE
+  const isPast =
+    observedAt >= EARLIEST_READING && observedAt <= now + CLOCK_TOLERANCE;
+  return level && popMin <= popMax && isPast
     ? {neighborhoodId, observedAt, level, popMin, popMax}
     : null;
 }

@@ -42,7 +42,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   const logs: string[] = [];
   const {steer, controls} = steerableCrowds(now);
-  const {url, services, jobs, close} = await startServer(
+  const {url, app, services, jobs, close} = await startServer(
     readSettings({...env, ...database.env}),
     {
       now,
@@ -64,6 +64,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   return {
     url,
+    app,
     logs,
     services,
     jobs,

@@ -1,0 +1,124 @@
+import {readFile, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import JSZip from 'jszip';
+import {describe, expect, test} from 'vitest';
+import {shapeContains} from '../../core/geometry';
+import {readSettings} from '../settings';
+import {
+  squareAreas,
+  squareAround,
+  writeBoundaryZip,
+} from '../testing/boundaryZip';
+import {tempDir} from '../testing/perTest';
+import {hasSharedData, sharedPath, sharedText} from '../testing/sharedData';
+import {AREA_FACTS} from './facts';
+import {loadAreas} from './loadAreas';
+
+const load = async AREAS_FILE => [
+  ...(await loadAreas(readSettings({AREAS_FILE}))).values(),
+];
+const holdsItsCentroid = area => shapeContains(area.polygon, area.centroid);
+
+test('without a file, each area is a round outline of its true size', async () => {
+  const areas = await load(undefined);
+  expect(areas).toHaveLength(AREA_FACTS.size);
+  expect(areas.every(holdsItsCentroid)).toBe(true);
+  for (const {id, areaM2} of areas) {
+    expect(areaM2 / AREA_FACTS.get(id).areaM2).toBeCloseTo(1, 1);
+  }
+});
+
+test('an area that the table lacks goes by its Korean name and the nearest district', async () => {
+  const rings = [squareAround(37.5, 127.06), squareAround(37.5, 127.07, 0.004)];
+  const path = await writeBoundaryZip(await tempDir(), [
+    {id: 'POI900', nameKo: '새 장소', rings},
+  ]);
+  const [area, ...others] = await load(path);
+  expect(others).toEqual([]);
+  expect(area).toMatchObject({
+    name: '새 장소',
+    district: 'Gangnam-gu',
+    polygon: {type: 'MultiPolygon'},
+  });
+  expect(holdsItsCentroid(area)).toBe(true);
+});
+
+test('a wrong or damaged file is refused with its cause', async () => {
+  const folder = await tempDir();
+  const file = async bytes => {
+    await writeFile(join(folder, 'areas.zip'), bytes);
+    return join(folder, 'areas.zip');
+  };
+  const [first] = squareAreas(1);
+  const whole = await readFile(await writeBoundaryZip(folder, squareAreas(9)));
+  const cases = [
+    [() => join(folder, 'absent.zip'), /no such file/],
+    [
+      () => file('{"type": "FeatureCollection"}'),
+      /not a zip, or it is damaged/,
+    ],
+    [() => file(''), /not a zip, or it is damaged/],
+    [
+      () => file(whole.subarray(0, whole.length / 2)),
+      /not a zip, or it is damaged/,
+    ],
+    [
+      async () =>
+        file(
+          await new JSZip()
+            .file('notes.txt', '')
+            .generateAsync({type: 'nodebuffer'}),
+        ),
+      /one shapefile/,
+    ],
+    [() => file(Buffer.from(whole).fill(7, 400, 403)), /damaged/],
+    [() => writeBoundaryZip(folder, []), /no areas/],
+    [
+      () => writeBoundaryZip(folder, [first], ['SIG_CD', 'SIG_NM']),
+      /no usable AREA_CD/,
+    ],
+    [() => writeBoundaryZip(folder, [first, first]), /POI001 twice/],
+    [
+      () =>
+        writeBoundaryZip(folder, [
+          {...first, rings: [squareAround(1950000, 950000)]},
+        ]),
+      /near Seoul/,
+    ],
+  ];
+  for (const [make, cause] of cases) {
+    await expect(load(await make())).rejects.toThrow(cause);
+  }
+});
+
+describe.skipIf(!hasSharedData)("the city's files (need ../shared)", () => {
+  test('the 121 edition gives the official shapes and sizes', async () => {
+    const areas = await load(sharedPath('seoul/areas-121.zip'));
+    const {features} = JSON.parse(sharedText('seoul/areas-121.geojson'));
+    expect(areas.map(area => area.id)).toEqual(
+      features.map(at => at.properties.code),
+    );
+    expect(areas.every(holdsItsCentroid)).toBe(true);
+    areas.forEach((area, index) => {
+      expect(area.polygon.type).toBe('Polygon');
+      expect(area.areaM2 / features[index].properties.areaM2).toBeCloseTo(1, 1);
+    });
+    expect(
+      areas.find(area => area.id === 'POI096').polygon.coordinates,
+    ).toHaveLength(2);
+    expect(areas.find(area => area.id === 'POI100').district).toBe(
+      'Gwacheon-si',
+    );
+  });
+
+  test('the 120 edition decides which areas exist', async () => {
+    const areas = await load(sharedPath('seoul/areas-120.zip'));
+    expect(areas).toHaveLength(120);
+    expect(areas.every(holdsItsCentroid)).toBe(true);
+    expect(areas.find(area => area.id === 'POI099')).toMatchObject({
+      name: '서울광장',
+      district: 'Jung-gu',
+    });
+    expect(areas.map(area => area.id)).not.toContain('POI131');
+  });
+});
