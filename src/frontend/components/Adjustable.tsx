@@ -1,0 +1,78 @@
+import {Platform, StyleSheet, View, type ViewProps} from 'react-native';
+import {clamp} from '../lib/clamp';
+
+type Props = ViewProps & {
+  label: string;
+  /** From 0 to `last`. */
+  value: number;
+  last: number;
+  valueText: string;
+  onChange: (value: number) => void;
+  pageStep: number;
+  /** The step of the up arrow, where values lie in rows. */
+  upStep?: number;
+};
+
+type KeyEvent = {key: string; preventDefault(): void};
+
+/** Makes a drawing one adjustable control for screen readers and keyboards. */
+export function Adjustable({
+  label,
+  value,
+  last,
+  valueText,
+  onChange,
+  pageStep,
+  upStep = 1,
+  style,
+  ...props
+}: Props) {
+  function moveBy(steps: number) {
+    const next = clamp(value + steps, 0, last);
+    if (next !== value) onChange(next);
+  }
+
+  function onKeyDown(event: KeyEvent) {
+    const steps = {
+      ArrowRight: 1,
+      ArrowLeft: -1,
+      ArrowUp: upStep,
+      ArrowDown: -upStep,
+      PageUp: pageStep,
+      PageDown: -pageStep,
+      Home: -last,
+      End: last,
+    }[event.key];
+    if (steps === undefined) return;
+    event.preventDefault();
+    moveBy(steps);
+  }
+
+  return (
+    <View
+      accessible
+      collapsable={false}
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+      onAccessibilityAction={({nativeEvent}) =>
+        moveBy(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      // A phone given the numbers would speak a percentage; a browser needs them.
+      {...(Platform.OS === 'web' && {
+        'aria-valuemin': 0,
+        'aria-valuemax': last,
+        'aria-valuenow': value,
+        tabIndex: 0,
+        onKeyDown,
+      })}
+      {...props}
+      style={[styles.control, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {userSelect: 'none', cursor: 'pointer', borderRadius: 8},
+});

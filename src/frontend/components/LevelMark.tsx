@@ -1,0 +1,47 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  FORECAST_LEVELS,
+  LEVELS,
+  type ForecastLevel,
+  type Level,
+} from '../../core/levels';
+import {useTheme} from '../contexts/ThemeContext';
+import {FORECAST_SWATCHES, LEVEL_SWATCHES} from '../lib/theme';
+
+const SWATCHES = {...LEVEL_SWATCHES, ...FORECAST_SWATCHES};
+
+type Props = {level: Level | ForecastLevel | undefined; faded?: boolean};
+
+/** A level's colour, and bars that say the same without it. */
+export function LevelMark({level, faded}: Props) {
+  const {colors} = useTheme();
+  const {fill, edge} = SWATCHES[level ?? 'none'];
+  const steps: readonly unknown[] = FORECAST_LEVELS.some(each => each === level)
+    ? FORECAST_LEVELS
+    : LEVELS;
+  const lit = steps.indexOf(level);
+  return (
+    <View aria-hidden style={[styles.row, faded && styles.faded]}>
+      <View style={[styles.dot, {backgroundColor: fill, borderColor: edge}]} />
+      {steps.map((_, index) => (
+        <View
+          key={index}
+          style={[
+            styles.bar,
+            {
+              height: 4 + index * 3,
+              backgroundColor: index <= lit ? colors.text : colors.border,
+            },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'flex-end', gap: 1.5},
+  faded: {opacity: 0.45},
+  dot: {width: 13, height: 13, borderRadius: 7, borderWidth: 1, marginRight: 3},
+  bar: {width: 2.5, borderRadius: 1},
+});

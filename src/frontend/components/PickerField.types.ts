@@ -1,0 +1,7 @@
+export type PickerFieldProps = {
+  label: string;
+  mode: 'date' | 'time';
+  /** YYYY-MM-DD or HH:mm, as read in Seoul whatever the phone's zone. */
+  value: string;
+  onChange: (value: string) => void;
+};

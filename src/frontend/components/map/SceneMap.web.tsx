@@ -1,0 +1,1 @@
+export {SvgMap as SceneMap} from './svg/SvgMap';

@@ -1,0 +1,33 @@
+import {createContext, use, useMemo, type ReactNode} from 'react';
+import {useColorScheme} from 'react-native';
+import {useSettings} from '../hooks/stored/settings';
+import {useSystemTextScale} from '../lib/fonts';
+import {MAX_TEXT_SCALE, PALETTES} from '../lib/theme';
+
+const ThemeContext = createContext({
+  colors: PALETTES.light,
+  dark: false,
+  textScale: 1,
+});
+
+export function useTheme() {
+  return use(ThemeContext);
+}
+
+export function ThemeProvider({children}: {children: ReactNode}) {
+  const choice = useSettings(settings => settings.theme);
+  const chosenScale = useSettings(settings => settings.textScale);
+  const systemScheme = useColorScheme();
+  const systemScale = useSystemTextScale();
+
+  const dark = (choice === 'system' ? systemScheme : choice) === 'dark';
+  const textScale = Math.min(
+    MAX_TEXT_SCALE,
+    Math.max(systemScale, chosenScale),
+  );
+  const theme = useMemo(
+    () => ({colors: dark ? PALETTES.dark : PALETTES.light, dark, textScale}),
+    [dark, textScale],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}

@@ -1,0 +1,37 @@
+import {useIntl} from 'react-intl';
+import {useCity} from '../contexts/CityContext';
+import {defineMessages} from '../lib/defineMessages';
+import {sharedMessages} from '../lib/sharedMessages';
+import {momentText} from '../lib/timeWords';
+import {useFeed} from './api/useFeed';
+
+const m = defineMessages({
+  offline: {id: 'feed.offline', defaultMessage: 'Offline — data from {time}'},
+  delayed: {
+    id: 'feed.delayed',
+    defaultMessage: 'City data delayed — from {time}',
+  },
+  nothingYet: {
+    id: 'feed.nothingYet',
+    defaultMessage: 'Waiting for the city’s data',
+  },
+});
+
+/** Why the readings may not be current, or null when they are. */
+export function useFeedWarning(): string | null {
+  const intl = useIntl();
+  const {now} = useCity();
+  const {age, offline, delayed} = useFeed();
+  if (!offline && !delayed) return null;
+  if (!age)
+    return intl.formatMessage(
+      offline ? sharedMessages.unreachable : m.nothingYet,
+    );
+  return offline
+    ? intl.formatMessage(m.offline, {
+        time: momentText(intl, age.updatedAt, now),
+      })
+    : intl.formatMessage(m.delayed, {
+        time: momentText(intl, age.measuredAt, now),
+      });
+}

@@ -1,0 +1,18 @@
+import {useCallback} from 'react';
+import {areasContaining} from '../../core/hitTest';
+import {useCity} from '../contexts/CityContext';
+import type {Area} from '../lib/area';
+import {mapViewActions} from './useMapView';
+
+/** Selects an area that was picked by name, as a tap on its middle would. */
+export function useSelectArea() {
+  const {areas} = useCity();
+  return useCallback(
+    (area: Area) =>
+      mapViewActions.select(
+        area.id,
+        areasContaining(areas, area.centroid).map(({id}) => id),
+      ),
+    [areas],
+  );
+}

@@ -1,0 +1,80 @@
+import {type IntlShape} from 'react-intl';
+import {
+  DAY,
+  hourLabel,
+  hourOf,
+  inSeoul,
+  seoulClock,
+  seoulDate,
+  seoulInstant,
+  weekdayOf,
+  type Slot,
+} from '../../core/seoulTime';
+import {defineMessages} from './defineMessages';
+
+// Dates are worded here, not by Intl, which would need a named time zone.
+const m = defineMessages({
+  weekday: {
+    id: 'time.weekday',
+    defaultMessage:
+      '{day, select, 0 {Sun} 1 {Mon} 2 {Tue} 3 {Wed} 4 {Thu} 5 {Fri} other {Sat}}',
+  },
+  weekdayLong: {
+    id: 'time.weekdayLong',
+    defaultMessage:
+      '{day, select, 0 {Sunday} 1 {Monday} 2 {Tuesday} 3 {Wednesday} 4 {Thursday} 5 {Friday} other {Saturday}}',
+  },
+  date: {
+    id: 'time.date',
+    defaultMessage:
+      '{weekday} {day} {month, select, 1 {Jan} 2 {Feb} 3 {Mar} 4 {Apr} 5 {May} 6 {Jun} 7 {Jul} 8 {Aug} 9 {Sep} 10 {Oct} 11 {Nov} other {Dec}}',
+  },
+  dateWithYear: {id: 'time.dateWithYear', defaultMessage: '{date} {year}'},
+});
+
+export function weekdayName(
+  intl: IntlShape,
+  day: number,
+  length: 'short' | 'long' = 'short',
+): string {
+  return intl.formatMessage(length === 'short' ? m.weekday : m.weekdayLong, {
+    day,
+  });
+}
+
+/** "Fri 19:00" */
+export function slotText(
+  intl: IntlShape,
+  slot: Slot,
+  length: 'short' | 'long' = 'short',
+): string {
+  return `${weekdayName(intl, weekdayOf(slot), length)} ${hourLabel(hourOf(slot))}`;
+}
+
+/** "Sat 9 Jan" */
+export function dateText(intl: IntlShape, date: string): string {
+  const {weekday, day, month} = inSeoul(seoulInstant(date));
+  return intl.formatMessage(m.date, {
+    weekday: weekdayName(intl, weekday % 7),
+    day,
+    month,
+  });
+}
+
+export function fullDateText(intl: IntlShape, date: string): string {
+  return intl.formatMessage(m.dateWithYear, {
+    date: dateText(intl, date),
+    year: date.slice(0, 4),
+  });
+}
+
+/** "18:25" today, "Fri 18:25" within the week, and with the date beyond it. */
+export function momentText(intl: IntlShape, time: number, now: number): string {
+  const clock = seoulClock(time);
+  if (seoulDate(time) === seoulDate(now)) return clock;
+  const day =
+    Math.abs(now - time) < 6 * DAY
+      ? weekdayName(intl, inSeoul(time).weekday % 7)
+      : dateText(intl, seoulDate(time));
+  return `${day} ${clock}`;
+}

@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+import {currentIntl} from '../lib/intl';
+import {sharedMessages} from '../lib/sharedMessages';
+import {openSystemSettings} from '../lib/systemSettings';
+import type {Notifier, PushPermission} from './pushChannel';
+
+const ANDROID_CHANNEL = 'alerts';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+function permissionOf({
+  granted,
+  status,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) return 'granted';
+  return status === 'undetermined' ? 'undetermined' : 'denied';
+}
+
+function ensureChannel() {
+  return Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
+    name: currentIntl().formatMessage(sharedMessages.alerts),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export const notifier: Notifier = {
+  permission: async () =>
+    permissionOf(await Notifications.getPermissionsAsync()),
+
+  async requestPermission() {
+    // Android 13 shows no prompt until a channel exists.
+    await ensureChannel();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+
+  async show({id, title, body, neighborhoodId}) {
+    await ensureChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: {title, body, data: {neighborhoodId}},
+      trigger: {channelId: ANDROID_CHANNEL},
+    });
+  },
+
+  onOpen(listener) {
+    const open = ({notification}: Notifications.NotificationResponse) => {
+      Notifications.clearLastNotificationResponse();
+      const id = notification.request.content.data?.neighborhoodId;
+      listener(typeof id === 'string' ? id : null);
+    };
+    const launchTap = Notifications.getLastNotificationResponse();
+    if (launchTap) open(launchTap);
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+
+  openSettings: openSystemSettings,
+};

@@ -1,0 +1,36 @@
+import {openSystemSettings} from '../lib/systemSettings';
+import type {Notifier, PushPermission} from './pushChannel';
+
+const openListeners = new Set<(neighborhoodId: string | null) => void>();
+
+async function permission(): Promise<PushPermission> {
+  // Safari on a phone, and any page on plain HTTP, has no Notification.
+  if (!('Notification' in window)) return 'denied';
+  return Notification.permission === 'default'
+    ? 'undetermined'
+    : Notification.permission;
+}
+
+export const notifier: Notifier = {
+  permission,
+
+  async requestPermission() {
+    if ((await permission()) === 'undetermined')
+      await Notification.requestPermission();
+    return permission();
+  },
+
+  async show({id, title, body, neighborhoodId}) {
+    new Notification(title, {body, tag: id}).onclick = () => {
+      window.focus();
+      openListeners.forEach(listener => listener(neighborhoodId));
+    };
+  },
+
+  onOpen(listener) {
+    openListeners.add(listener);
+    return () => void openListeners.delete(listener);
+  },
+
+  openSettings: openSystemSettings,
+};

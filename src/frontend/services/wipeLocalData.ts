@@ -1,0 +1,18 @@
+import {courseActions} from '../hooks/stored/courses';
+import {deviceActions} from '../hooks/stored/device';
+import {reportActions} from '../hooks/stored/reports';
+import {settingsActions} from '../hooks/stored/settings';
+import {starActions} from '../hooks/stored/stars';
+import {clearReplyCache} from './replyCache';
+import {CITY_WEEK, NEIGHBORHOODS, SNAPSHOTS, STATUS} from './resources';
+
+/** The old id stays only until the server confirms that its rows are gone. The widget follows the stars. */
+export function wipeLocalData() {
+  deviceActions.startAfresh();
+  starActions.clear();
+  courseActions.clear();
+  reportActions.clear();
+  settingsActions.clear();
+  // These are the same for everyone; the rest shows what this user looked at.
+  clearReplyCache({except: [STATUS, NEIGHBORHOODS, SNAPSHOTS, CITY_WEEK]});
+}
