@@ -1,0 +1,82 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {memo, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SheetGround} from '../../components/SheetGround';
+import {useTheme} from '../../contexts/ThemeContext';
+
+type Props = {
+  label: string;
+  testID: string;
+  /** The sheet only grows while this stays the same, so that the map holds still during a scrub. */
+  contentKey: string;
+  maxHeight?: number;
+  /** Lets a swipe down close it. */
+  onClose?: () => void;
+  children: ReactNode;
+};
+
+const FULLY_OPEN = ['100%'];
+
+/** A sheet in a box of its own, as tall as its content: two of them cannot overlap. */
+export const DockedSheet = memo(function DockedSheet({
+  label,
+  testID,
+  contentKey,
+  maxHeight = Infinity,
+  onClose,
+  children,
+}: Props) {
+  const {colors} = useTheme();
+  const [content, setContent] = useState({key: contentKey, height: 1});
+  const height = Math.min(content.height, maxHeight);
+
+  return (
+    <View
+      role="region"
+      aria-label={label}
+      testID={testID}
+      style={[styles.box, {height}]}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={FULLY_OPEN}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        enableOverDrag={false}
+        enableContentPanningGesture={onClose !== undefined}
+        enablePanDownToClose={onClose !== undefined}
+        handleComponent={null}
+        backgroundComponent={SheetGround}
+        onClose={onClose}>
+        <BottomSheetScrollView
+          persistentScrollbar
+          showsVerticalScrollIndicator={content.height > height}>
+          <View
+            key={contentKey}
+            onLayout={({nativeEvent: {layout}}) =>
+              setContent(known =>
+                layout.height === 0 ||
+                (known.key === contentKey && known.height >= layout.height)
+                  ? known
+                  : {key: contentKey, height: layout.height},
+              )
+            }>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <View style={[styles.frame, {borderColor: colors.border}]} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  box: {borderRadius: 20, overflow: 'hidden'},
+  frame: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: 20,
+    borderWidth: 1,
+    pointerEvents: 'none',
+  },
+});

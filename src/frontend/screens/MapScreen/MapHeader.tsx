@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {scheduleOnRN} from 'react-native-worklets';
+import {IconButton} from '../../components/IconButton';
+import {useRefresh} from '../../hooks/api/useFeed';
+import {clamp} from '../../lib/clamp';
+import {defineMessages} from '../../lib/defineMessages';
+import {TARGET} from '../../lib/theme';
+import {StatusPill} from './StatusPill';
+
+const m = defineMessages({
+  search: {id: 'map.search', defaultMessage: 'Search neighborhoods'},
+});
+
+const PULL_TO_REFRESH = 56;
+
+export function MapHeader() {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const refresh = useRefresh();
+  const pulled = useSharedValue(0);
+
+  const pull = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetY(10)
+        .onUpdate(({translationY}) =>
+          pulled.set(clamp(translationY / 2, 0, PULL_TO_REFRESH)),
+        )
+        .onEnd(({translationY}, finished) => {
+          if (finished && translationY >= PULL_TO_REFRESH)
+            scheduleOnRN(refresh);
+        })
+        .onFinalize(() => pulled.set(withTiming(0))),
+    [pulled, refresh],
+  );
+  const pulledDown = useAnimatedStyle(() => ({
+    transform: [{translateY: pulled.get()}],
+  }));
+
+  return (
+    <GestureDetector gesture={pull}>
+      <View
+        collapsable={false}
+        testID="map-header"
+        style={[styles.header, {paddingTop: insets.top + 8}]}>
+        <View style={styles.balance} />
+        <Animated.View style={[styles.middle, pulledDown]}>
+          <StatusPill />
+        </Animated.View>
+        <IconButton
+          floating
+          icon="search"
+          label={intl.formatMessage(m.search)}
+          onPress={() => navigation.navigate('Search')}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 6,
+    paddingHorizontal: 10,
+    zIndex: 1,
+    userSelect: 'none',
+  },
+  // Centres the pill, and is the first to give way to large text.
+  balance: {width: TARGET, flexShrink: 1000},
+  middle: {flexShrink: 1},
+});

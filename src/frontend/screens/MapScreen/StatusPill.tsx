@@ -1,0 +1,125 @@
+import {useIntl} from 'react-intl';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useCity} from '../../contexts/CityContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useFeed, useRefresh} from '../../hooks/api/useFeed';
+import {mapViewActions, useMapView} from '../../hooks/useMapView';
+import {levelWord, sourceText} from '../../lib/crowdWords';
+import {defineMessages} from '../../lib/defineMessages';
+import {sharedMessages} from '../../lib/sharedMessages';
+import {FLOATING_SHADOW, TARGET} from '../../lib/theme';
+import {momentText, slotText} from '../../lib/timeWords';
+
+const m = defineMessages({
+  typical: {id: 'map.typical', defaultMessage: 'Typical · {slot}'},
+  backToNow: {id: 'map.backToNow', defaultMessage: 'Back to now'},
+  refresh: {id: 'map.refresh', defaultMessage: 'Refresh'},
+});
+
+export function StatusPill() {
+  const slot = useMapView(view => view.slot);
+  return slot === null ? <UpdatedChip /> : <TypicalBadge slot={slot} />;
+}
+
+function UpdatedChip() {
+  const intl = useIntl();
+  const {now} = useCity();
+  const {age, refreshing} = useFeed();
+  const refresh = useRefresh();
+  const withoutReadings = refreshing
+    ? intl.formatMessage(sharedMessages.loading)
+    : levelWord(intl, undefined);
+  return (
+    <Pill
+      text={
+        age
+          ? intl.formatMessage(sharedMessages.updated, {
+              time: momentText(intl, age.updatedAt, now),
+            })
+          : withoutReadings
+      }
+      action={intl.formatMessage(m.refresh)}
+      busy={refreshing}
+      onPress={refresh}
+    />
+  );
+}
+
+function TypicalBadge({slot}: {slot: number}) {
+  const intl = useIntl();
+  return (
+    <Pill
+      typical
+      text={intl.formatMessage(m.typical, {slot: slotText(intl, slot)})}
+      action={intl.formatMessage(m.backToNow)}
+      onPress={mapViewActions.returnToNow}
+    />
+  );
+}
+
+type PillProps = {
+  text: string;
+  action: string;
+  typical?: boolean;
+  busy?: boolean;
+  onPress: () => void;
+};
+
+function Pill({text, action, typical, busy, onPress}: PillProps) {
+  const {colors} = useTheme();
+  const source = sourceText(useIntl(), useCity().source);
+  const tone = typical ? 'onAccent' : 'onInverse';
+  return (
+    <Touchable
+      aria-label={[text, source, action].filter(Boolean).join('. ')}
+      testID={typical ? 'typical-badge' : 'updated-chip'}
+      onPress={onPress}
+      style={[
+        styles.pill,
+        {backgroundColor: typical ? colors.accent : colors.inverse},
+      ]}>
+      <View style={styles.texts}>
+        <Text variant="label" tone={tone} maxScale={1.5} style={styles.text}>
+          {text}
+        </Text>
+        {source && (
+          <Text
+            variant="caption"
+            tone={tone}
+            maxScale={1.25}
+            style={styles.text}>
+            {source}
+          </Text>
+        )}
+      </View>
+      {busy ? (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[tone]}
+          style={styles.spinner}
+        />
+      ) : (
+        <Icon name={typical ? 'close' : 'refresh'} tone={tone} size={18} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 18,
+    paddingRight: 12,
+    paddingVertical: 3,
+    borderRadius: TARGET,
+    boxShadow: FLOATING_SHADOW,
+  },
+  texts: {flexShrink: 1},
+  text: {textAlign: 'center', fontVariant: ['tabular-nums']},
+  spinner: {width: 18, height: 18},
+});

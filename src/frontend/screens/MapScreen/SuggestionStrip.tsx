@@ -1,0 +1,154 @@
+import {memo, useEffect, useRef} from 'react';
+import {useIntl} from 'react-intl';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {Level} from '../../../core/levels';
+import {hourOf} from '../../../core/seoulTime';
+import {isNight, suggestAreas} from '../../../core/suggestions';
+import {Chip} from '../../components/Chip';
+import {LevelMark} from '../../components/LevelMark';
+import {Heading, Text} from '../../components/Text';
+import {useCity} from '../../contexts/CityContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useMapView} from '../../hooks/useMapView';
+import {useSelectArea} from '../../hooks/useSelectArea';
+import type {Area} from '../../lib/area';
+import {levelWord, usualText} from '../../lib/crowdWords';
+import {defineMessages} from '../../lib/defineMessages';
+import {nameOf} from '../../lib/placeNames';
+import {TARGET} from '../../lib/theme';
+import {slotText} from '../../lib/timeWords';
+import {DockedSheet} from './DockedSheet';
+
+const m = defineMessages({
+  label: {id: 'strip.label', defaultMessage: 'Suggestions'},
+  quietest: {id: 'strip.quietest', defaultMessage: 'Quietest now'},
+  crowded: {id: 'strip.crowded', defaultMessage: 'Crowded right now'},
+  usuallyQuietest: {
+    id: 'strip.usuallyQuietest',
+    defaultMessage: 'Usually quietest, {slot}',
+  },
+  usuallyCrowded: {
+    id: 'strip.usuallyCrowded',
+    defaultMessage: 'Usually crowded, {slot}',
+  },
+  nowhere: {
+    id: 'strip.nowhere',
+    defaultMessage: 'Nowhere is crowded right now',
+  },
+  usuallyNowhere: {
+    id: 'strip.usuallyNowhere',
+    defaultMessage: 'Nowhere is usually crowded then',
+  },
+  noReadings: {id: 'strip.noReadings', defaultMessage: 'No current readings'},
+});
+
+export function SuggestionStrip({folded}: {folded: boolean}) {
+  const intl = useIntl();
+  const {textScale} = useTheme();
+  const {width} = useWindowDimensions();
+  return (
+    <DockedSheet
+      label={intl.formatMessage(m.label)}
+      testID="suggestion-strip"
+      contentKey={`${folded} ${textScale} ${width}`}>
+      <Suggestions folded={folded} />
+    </DockedSheet>
+  );
+}
+
+function Suggestions({folded}: {folded: boolean}) {
+  const intl = useIntl();
+  const {areas, readings, weekOf, nowSlot} = useCity();
+  const slot = useMapView(view => view.slot);
+  const middle = useMapView(view => view.middle);
+  const selectArea = useSelectArea();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(
+    () => scroller.current?.scrollTo({x: 0, animated: false}),
+    [middle],
+  );
+
+  function levelOf({id}: Area) {
+    if (slot !== null) return weekOf(id)[slot]?.level;
+    const reading = readings.get(id);
+    // A stale reading cannot support a suggestion.
+    return reading?.stale ? undefined : reading?.level;
+  }
+
+  const hour = hourOf(slot ?? nowSlot);
+  const night = isNight(hour);
+  const suggestions = suggestAreas(areas, levelOf, hour, middle);
+  const title =
+    slot === null
+      ? intl.formatMessage(night ? m.crowded : m.quietest)
+      : intl.formatMessage(night ? m.usuallyCrowded : m.usuallyQuietest, {
+          slot: slotText(intl, slot),
+        });
+
+  function emptyText() {
+    if (areas.some(levelOf))
+      return intl.formatMessage(slot === null ? m.nowhere : m.usuallyNowhere);
+    return slot === null
+      ? intl.formatMessage(m.noReadings)
+      : usualText(intl, undefined);
+  }
+
+  return (
+    <View style={folded ? styles.folded : styles.open}>
+      <Heading variant="tag" tone="muted" maxScale={1.5} style={styles.inset}>
+        {title}
+      </Heading>
+      {!folded && suggestions.length === 0 && (
+        <View style={[styles.inset, styles.empty]}>
+          <Text variant="detail">{emptyText()}</Text>
+        </View>
+      )}
+      {!folded && suggestions.length > 0 && (
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}>
+          {suggestions.map(({area, level}, place) => (
+            // Keyed by place: a step rewords the chips, which is cheaper than making new ones.
+            <Suggestion
+              key={place}
+              area={area}
+              level={level}
+              onPress={selectArea}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const Suggestion = memo(function Suggestion({
+  area,
+  level,
+  onPress,
+}: {
+  area: Area;
+  level: Level;
+  onPress: (area: Area) => void;
+}) {
+  const intl = useIntl();
+  const name = nameOf(intl, area);
+  return (
+    <Chip
+      label={name}
+      aria-label={`${name}, ${levelWord(intl, level)}`}
+      mark={<LevelMark level={level} />}
+      onPress={() => onPress(area)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  open: {paddingTop: 8, paddingBottom: 4},
+  folded: {paddingVertical: 7},
+  inset: {paddingHorizontal: 14},
+  empty: {minHeight: TARGET, justifyContent: 'center'},
+  chips: {gap: 6, paddingHorizontal: 10},
+});

@@ -1,0 +1,113 @@
+import {useIsFocused, type RouteProp} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useCity} from '../../contexts/CityContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useBackPress} from '../../hooks/useBackPress';
+import {mapViewActions, useMapView} from '../../hooks/useMapView';
+import {useSize} from '../../hooks/useSize';
+import {tabMessages} from '../../lib/sharedMessages';
+import type {TabParams} from '../../navigation/routes';
+import {CrowdMap} from './CrowdMap';
+import {FirstLoad} from './FirstLoad';
+import {MapBanners} from './MapBanners';
+import {MapHeader} from './MapHeader';
+import {MapTools} from './MapTools';
+import {PlaceCard} from './PlaceCard';
+import {SIDE_COLUMN_WIDTH, sheetLayout} from './sheetLayout';
+import {SuggestionStrip} from './SuggestionStrip';
+import {TimeSlider} from './TimeSlider';
+import {useLinkedHour} from './useLinkedHour';
+
+function stopPlayingOnTouch() {
+  mapViewActions.stopPlaying();
+  return false;
+}
+
+function goBackOneStep() {
+  if (useMapView.getState().slot === null) mapViewActions.deselect();
+  else mapViewActions.returnToNow();
+}
+
+export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
+  const intl = useIntl();
+  const {colors, textScale} = useTheme();
+  const {areas, areasById} = useCity();
+  const window = useWindowDimensions();
+  const selected =
+    areasById.get(useMapView(view => view.selectedId) ?? '') ?? null;
+  const typical = useMapView(view => view.slot !== null);
+  const [map, measureMap] = useSize();
+  const [header, measureHeader] = useSize();
+  const [sheets, measureSheets] = useSize();
+
+  useLinkedHour(route.params);
+  useBackPress(useIsFocused() && (typical || selected !== null), goBackOneStep);
+
+  const layout = sheetLayout({
+    windowHeight: window.height,
+    map,
+    headerHeight: header.height,
+    textScale,
+  });
+  const legendHeight = selected ? 0 : 28;
+  const viewport = useMemo(
+    () => ({
+      ...map,
+      covered: layout.beside
+        ? {top: header.height, bottom: 0, left: SIDE_COLUMN_WIDTH}
+        : {top: header.height, bottom: sheets.height + legendHeight, left: 0},
+    }),
+    [map, header.height, sheets.height, legendHeight, layout.beside],
+  );
+
+  return (
+    <View
+      role="main"
+      aria-label={intl.formatMessage(tabMessages.Map)}
+      style={styles.screen}>
+      <View
+        testID="map"
+        onLayout={measureMap}
+        onStartShouldSetResponderCapture={stopPlayingOnTouch}
+        style={[styles.map, {backgroundColor: colors.mapOutside}]}>
+        {map.width > 0 && <CrowdMap viewport={viewport} selected={selected} />}
+        <View onLayout={measureHeader} style={styles.passThrough}>
+          <MapHeader />
+          <MapBanners short={layout.cramped} cardOpen={selected !== null} />
+        </View>
+        {areas.length === 0 && <FirstLoad />}
+        {areas.length > 0 && (
+          <View style={styles.passThrough}>
+            {(!selected || layout.beside) && (
+              <MapTools legendFolded={layout.cramped} />
+            )}
+            <View
+              onLayout={measureSheets}
+              style={[styles.sheets, layout.beside && styles.beside]}>
+              <SuggestionStrip folded={selected !== null && layout.foldStrip} />
+              {selected && (
+                <PlaceCard area={selected} maxHeight={layout.cardMaxHeight} />
+              )}
+            </View>
+          </View>
+        )}
+      </View>
+      <TimeSlider selectedId={selected?.id} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  map: {flex: 1, justifyContent: 'space-between', overflow: 'hidden'},
+  passThrough: {pointerEvents: 'box-none'},
+  sheets: {
+    gap: 6,
+    paddingHorizontal: 8,
+    paddingBottom: 6,
+    pointerEvents: 'box-none',
+  },
+  beside: {width: SIDE_COLUMN_WIDTH},
+});
