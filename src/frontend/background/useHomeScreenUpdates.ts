@@ -1,0 +1,26 @@
+import {useEffect} from 'react';
+import {useIntl} from 'react-intl';
+import {useCity} from '../contexts/CityContext';
+import {useServices} from '../contexts/ServicesContext';
+import {useSnapshots} from '../hooks/api/crowds';
+import {useStars} from '../hooks/stored/stars';
+import {drawWidgets} from './drawWidgets';
+import {scheduleBackgroundTask} from './tasks';
+
+/** Keeps the widgets in step with the open app, and asks the system to carry on once it is closed. */
+export function useHomeScreenUpdates() {
+  const intl = useIntl();
+  const {clock} = useServices();
+  const {areas, source} = useCity();
+  const snapshots = useSnapshots().data;
+  const stars = useStars(state => state.stars);
+
+  // The app works without either, as it must where the user has restricted them.
+  useEffect(() => void scheduleBackgroundTask().catch(() => {}), []);
+  useEffect(() => {
+    drawWidgets(
+      {intl, stars, neighborhoods: areas, snapshots: snapshots ?? [], source},
+      clock(),
+    ).catch(() => {});
+  }, [intl, stars, areas, snapshots, source, clock]);
+}

@@ -1,0 +1,2 @@
+/** A browser has no widgets or background tasks. */
+export function useHomeScreenUpdates() {}

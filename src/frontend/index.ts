@@ -1,0 +1,8 @@
+import './lib/intlPolyfills';
+import {registerRootComponent} from 'expo';
+import {App} from './App';
+import {defineBackgroundTasks} from './background/tasks';
+import {appServices} from './services';
+
+defineBackgroundTasks(appServices);
+registerRootComponent(App);

@@ -1,0 +1,76 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useIntl} from 'react-intl';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Icon} from '../components/Icon';
+import {Text} from '../components/Text';
+import {Touchable} from '../components/Touchable';
+import {useTheme} from '../contexts/ThemeContext';
+import {tabMessages} from '../lib/sharedMessages';
+import {PAGE_WIDTH} from '../lib/theme';
+import type {TabParams} from './routes';
+
+const ICONS = {
+  Map: 'map',
+  Weekend: 'sunny',
+  Stars: 'star',
+  Courses: 'trail-sign',
+  Settings: 'settings',
+} as const;
+
+/** The longest label at normal size, with its margins. */
+const LABEL_WIDTH = 56;
+
+/** The library's bar has a fixed height, which clips large text. */
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  const intl = useIntl();
+  const {colors} = useTheme();
+  const tabWidth =
+    Math.min(PAGE_WIDTH, useWindowDimensions().width) / state.routes.length;
+
+  return (
+    <View
+      role="navigation"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+        },
+      ]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const current = index === state.index;
+          const tone = current ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={current}
+              onPress={() => navigation.navigate(name, route.params)}
+              style={[styles.tab, {width: tabWidth}]}>
+              <Icon
+                name={current ? ICONS[name] : `${ICONS[name]}-outline`}
+                tone={tone}
+              />
+              <Text
+                variant="caption"
+                tone={tone}
+                maxScale={tabWidth / LABEL_WIDTH}
+                numberOfLines={1}>
+                {intl.formatMessage(tabMessages[name])}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {borderTopWidth: 1},
+  tabs: {flexDirection: 'row', justifyContent: 'center'},
+  tab: {alignItems: 'center', gap: 2, paddingTop: 7, paddingBottom: 5},
+});

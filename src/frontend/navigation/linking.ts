@@ -1,0 +1,26 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import {APP_SCHEME} from '../lib/links';
+import {SERVER_URL} from '../lib/serverUrl';
+import type {StackParams} from './routes';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [APP_SCHEME, SERVER_URL],
+  config: {
+    // A linked page then has the tabs to go back to.
+    initialRouteName: 'Home',
+    screens: {
+      Home: {
+        screens: {
+          Map: '',
+          Weekend: 'weekend',
+          Stars: 'stars',
+          Courses: 'courses',
+          Settings: 'settings',
+        },
+      },
+      Search: 'search',
+      Place: 'place/:id',
+      CourseEditor: 'courses/:id',
+    },
+  },
+};

@@ -1,0 +1,26 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+
+/** Parameters that come from links are text, and may be anything. */
+export type TabParams = {
+  Map: {day?: string; hour?: string} | undefined;
+  Weekend: {date?: string; region?: string} | undefined;
+  Stars: undefined;
+  Courses: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  Search: undefined;
+  Place: {id: string};
+  /** "new" starts a course. */
+  CourseEditor: {id: string};
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,51 @@
+import type {NavigationContainerRef} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
+import {Platform, type ViewProps} from 'react-native';
+import {SEOUL_BOUNDS, withinBounds} from '../../core/geometry';
+import {useLocation} from '../hooks/useLocation';
+import {mapViewActions, useMapView} from '../hooks/useMapView';
+import type {StackParams} from './routes';
+
+const WEB_INPUT_EVENTS = ['pointerdown', 'keydown', 'wheel'];
+
+/**
+ * The first position centres the map, or opens Weekend outside Seoul, unless a link
+ * or the user has chosen first. Returns the props by which the root view hears of a touch.
+ */
+export function useLaunchByPosition(
+  navigation: NavigationContainerRef<StackParams>,
+  ready: boolean,
+): ViewProps {
+  const {position} = useLocation();
+  const decided = useRef(false);
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const listening = new AbortController();
+    for (const type of WEB_INPUT_EVENTS) {
+      window.addEventListener(type, () => (decided.current = true), {
+        capture: true,
+        passive: true,
+        signal: listening.signal,
+      });
+    }
+    return () => listening.abort();
+  }, []);
+
+  useEffect(() => {
+    if (!ready || !position || decided.current) return;
+    decided.current = true;
+    // A screen reader's actions are not touches, but they leave these traces.
+    const {slot, selectedId} = useMapView.getState();
+    const untouchedMap =
+      navigation.getCurrentRoute()?.name === 'Map' &&
+      slot === null &&
+      selectedId === null;
+    if (!untouchedMap) return;
+    if (withinBounds(position, SEOUL_BOUNDS))
+      mapViewActions.look({kind: 'point', center: position});
+    else navigation.navigate('Home', {screen: 'Weekend'});
+  }, [ready, position, navigation]);
+
+  return {onTouchStart: () => (decided.current = true)};
+}

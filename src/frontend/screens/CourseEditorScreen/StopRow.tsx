@@ -1,0 +1,162 @@
+import {useIntl} from 'react-intl';
+import {Pressable, StyleSheet, View} from 'react-native';
+import type {CourseStop} from '../../../core/courses';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {useTheme} from '../../contexts/ThemeContext';
+import {defineMessages} from '../../lib/defineMessages';
+import {nameOf} from '../../lib/placeNames';
+import {MARGIN, TARGET} from '../../lib/theme';
+import {momentText} from '../../lib/timeWords';
+import {ArrivalLevel} from './ArrivalLevel';
+
+const m = defineMessages({
+  arrive: {id: 'stop.arrive', defaultMessage: 'Arrive {time}'},
+  stay: {id: 'stop.stay', defaultMessage: 'Stay {minutes} min'},
+  shorter: {id: 'stop.shorter', defaultMessage: 'Shorter stay'},
+  longer: {id: 'stop.longer', defaultMessage: 'Longer stay'},
+  up: {id: 'stop.up', defaultMessage: 'Move up'},
+  down: {id: 'stop.down', defaultMessage: 'Move down'},
+  remove: {id: 'stop.remove', defaultMessage: 'Remove stop'},
+});
+
+const STAY_STEP = 15;
+const LONGEST_STAY = 12 * 60;
+
+type Props = {
+  stop: CourseStop;
+  index: number;
+  last: boolean;
+  arrival: number;
+  departAt: number;
+  dragged: boolean;
+  onDrag: () => void;
+  onMove: (to: number) => void;
+  onStay: (minutes: number) => void;
+  onRemove: () => void;
+};
+
+export function StopRow({
+  stop,
+  index,
+  last,
+  arrival,
+  departAt,
+  dragged,
+  onDrag,
+  onMove,
+  onStay,
+  onRemove,
+}: Props) {
+  const intl = useIntl();
+  const {colors} = useTheme();
+  const name = `${index + 1}. ${nameOf(intl, stop)}`;
+  const minutes = stop.stayMinutes;
+
+  return (
+    <View
+      role="group"
+      aria-label={name}
+      testID="course-stop"
+      style={[
+        styles.row,
+        {
+          borderColor: colors.border,
+          backgroundColor: dragged ? colors.sunken : colors.background,
+        },
+      ]}>
+      <View style={styles.line}>
+        <View style={styles.texts}>
+          <Text variant="heading">{name}</Text>
+          {!Number.isNaN(arrival) && (
+            <>
+              <Text variant="detail" tone="muted">
+                {intl.formatMessage(m.arrive, {
+                  time: momentText(intl, arrival, departAt),
+                })}
+              </Text>
+              <ArrivalLevel stop={stop} arrival={arrival} />
+            </>
+          )}
+        </View>
+        {/* The arrows below do the same for keyboards and screen readers. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="drag-handle"
+          onPressIn={onDrag}
+          style={styles.handle}>
+          <Icon name="reorder-three" tone="muted" size={26} />
+        </Pressable>
+      </View>
+      <View style={styles.controls}>
+        <View style={[styles.line, styles.stay]}>
+          <IconButton
+            icon="remove-circle-outline"
+            label={intl.formatMessage(m.shorter)}
+            disabled={minutes < STAY_STEP}
+            onPress={() => onStay(minutes - STAY_STEP)}
+          />
+          <Text variant="detail" aria-live="polite" style={styles.stayText}>
+            {intl.formatMessage(m.stay, {minutes})}
+          </Text>
+          <IconButton
+            icon="add-circle-outline"
+            label={intl.formatMessage(m.longer)}
+            disabled={minutes >= LONGEST_STAY}
+            onPress={() => onStay(minutes + STAY_STEP)}
+          />
+        </View>
+        <View style={styles.line}>
+          <IconButton
+            icon="arrow-up"
+            tone="muted"
+            label={intl.formatMessage(m.up)}
+            disabled={index === 0}
+            onPress={() => onMove(index - 1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            tone="muted"
+            label={intl.formatMessage(m.down)}
+            disabled={last}
+            onPress={() => onMove(index + 1)}
+          />
+          <IconButton
+            icon="trash-outline"
+            tone="muted"
+            label={intl.formatMessage(m.remove)}
+            onPress={onRemove}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingLeft: MARGIN,
+    paddingRight: 8,
+    paddingTop: 12,
+    borderBottomWidth: 1,
+    userSelect: 'none',
+  },
+  line: {flexDirection: 'row', alignItems: 'center'},
+  texts: {flex: 1, gap: 2},
+  handle: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginLeft: -13,
+  },
+  stay: {maxWidth: '100%'},
+  stayText: {flexShrink: 1},
+});

@@ -1,0 +1,154 @@
+import type {RouteProp} from '@react-navigation/native';
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import {DEFAULT_STAY_MINUTES, MAX_STOPS} from '../../../core/courses';
+import {Button} from '../../components/Button';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {IconButton} from '../../components/IconButton';
+import {Page} from '../../components/Page';
+import {courseActions, useCourses} from '../../hooks/stored/courses';
+import {showToast} from '../../hooks/useToast';
+import {defineMessages} from '../../lib/defineMessages';
+import {sharedMessages} from '../../lib/sharedMessages';
+import {MARGIN} from '../../lib/theme';
+import type {StackParams} from '../../navigation/routes';
+import {CourseFields} from './CourseFields';
+import {PlacePicker} from './PlacePicker';
+import {problemMessages} from './problemMessages';
+import {StopList} from './StopList';
+import {useCourseDraft} from './useCourseDraft';
+import {useLeaveGuard} from './useLeaveGuard';
+
+const m = defineMessages({
+  edit: {id: 'course.edit', defaultMessage: 'Edit course'},
+  addStop: {id: 'course.addStop', defaultMessage: 'Add a stop'},
+  save: {id: 'course.save', defaultMessage: 'Save'},
+  saveFailed: {
+    id: 'course.saveFailed',
+    defaultMessage: 'Couldn’t save. The storage may be full.',
+  },
+  deleteCourse: {id: 'course.delete', defaultMessage: 'Delete course'},
+  deleteText: {
+    id: 'course.deleteText',
+    defaultMessage: '“{name}” will be gone for good.',
+  },
+  discardTitle: {
+    id: 'course.discardTitle',
+    defaultMessage: 'Discard your changes?',
+  },
+  discardText: {
+    id: 'course.discardText',
+    defaultMessage: 'This course has changes that are not saved.',
+  },
+  discard: {id: 'course.discard', defaultMessage: 'Discard'},
+});
+
+export function CourseEditorScreen({
+  route,
+}: {
+  route: RouteProp<StackParams, 'CourseEditor'>;
+}) {
+  const intl = useIntl();
+  const [saved] = useState(() =>
+    useCourses.getState().courses.find(course => course.id === route.params.id),
+  );
+  const [picking, setPicking] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const draft = useCourseDraft(saved);
+  const leaving = useLeaveGuard({
+    changed: draft.changed,
+    closeOverlay: picking ? () => setPicking(false) : null,
+  });
+
+  if (picking) {
+    return (
+      <PlacePicker
+        onPick={place => {
+          draft.stopList.append({...place, stayMinutes: DEFAULT_STAY_MINUTES});
+          setPicking(false);
+        }}
+      />
+    );
+  }
+
+  function addStop() {
+    if (draft.stops.length >= MAX_STOPS)
+      showToast(problemMessages.tooManyStops);
+    else setPicking(true);
+  }
+
+  function save() {
+    try {
+      draft.save();
+      leaving.finish();
+    } catch {
+      showToast(m.saveFailed);
+    }
+  }
+
+  return (
+    <Page
+      stacked
+      title={intl.formatMessage(saved ? m.edit : sharedMessages.newCourse)}
+      headerAction={
+        saved && (
+          <IconButton
+            icon="trash-outline"
+            label={intl.formatMessage(m.deleteCourse)}
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
+      actions={
+        <Button
+          label={intl.formatMessage(m.save)}
+          disabled={Object.keys(draft.problems).length > 0}
+          onPress={save}
+          style={styles.save}
+        />
+      }>
+      <StopList
+        draft={draft}
+        header={
+          <CourseFields control={draft.control} problems={draft.problems} />
+        }
+        footer={
+          <Button
+            kind="secondary"
+            icon="add"
+            label={intl.formatMessage(m.addStop)}
+            onPress={addStop}
+            style={styles.add}
+          />
+        }
+      />
+      {leaving.asking && (
+        <ConfirmSheet
+          title={intl.formatMessage(m.discardTitle)}
+          text={intl.formatMessage(m.discardText)}
+          confirmLabel={intl.formatMessage(m.discard)}
+          onConfirm={leaving.discard}
+          onClose={leaving.stay}
+        />
+      )}
+      {deleting && saved && (
+        <ConfirmSheet
+          title={intl.formatMessage(m.deleteCourse)}
+          text={intl.formatMessage(m.deleteText, {name: saved.name})}
+          confirmLabel={intl.formatMessage(sharedMessages.delete)}
+          onConfirm={() => {
+            courseActions.remove(saved.id);
+            leaving.finish();
+          }}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: {flexGrow: 1},
+  add: {marginHorizontal: MARGIN, marginVertical: 14},
+});

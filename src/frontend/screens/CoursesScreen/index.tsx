@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import type {Course} from '../../../core/courses';
+import {Button} from '../../components/Button';
+import {Page} from '../../components/Page';
+import {PageMessage} from '../../components/PageMessage';
+import {useCourses} from '../../hooks/stored/courses';
+import {defineMessages} from '../../lib/defineMessages';
+import {sharedMessages, tabMessages} from '../../lib/sharedMessages';
+import {CourseRow} from './CourseRow';
+import {DirectionsSheet} from './DirectionsSheet';
+
+const m = defineMessages({
+  empty: {
+    id: 'courses.empty',
+    defaultMessage:
+      'No courses yet. Plan 2 to 5 places, and see how crowded each usually is when you arrive.',
+  },
+});
+
+export function CoursesScreen() {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const courses = useCourses(state => state.courses);
+  const [directed, setDirected] = useState<Course | null>(null);
+
+  return (
+    <Page
+      title={intl.formatMessage(tabMessages.Courses)}
+      actions={
+        <Button
+          icon="add"
+          label={intl.formatMessage(sharedMessages.newCourse)}
+          onPress={() => navigation.navigate('CourseEditor', {id: 'new'})}
+          style={styles.add}
+        />
+      }>
+      <FlashList
+        data={[...courses].reverse()}
+        keyExtractor={course => course.id}
+        maintainVisibleContentPosition={{disabled: true}}
+        renderItem={({item}) => (
+          <CourseRow course={item} onDirections={() => setDirected(item)} />
+        )}
+        ListEmptyComponent={
+          <PageMessage
+            icon="trail-sign-outline"
+            text={intl.formatMessage(m.empty)}
+          />
+        }
+      />
+      {directed && (
+        <DirectionsSheet
+          stops={directed.stops}
+          onClose={() => setDirected(null)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({add: {flexGrow: 1}});

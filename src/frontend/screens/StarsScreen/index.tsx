@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {LiveNotes} from '../../components/LiveNotes';
+import {Notice} from '../../components/Notice';
+import {Page} from '../../components/Page';
+import {PageMessage} from '../../components/PageMessage';
+import {useStars, wantsAlerts} from '../../hooks/stored/stars';
+import {usePushPermission} from '../../hooks/usePushPermission';
+import {defineMessages} from '../../lib/defineMessages';
+import {sharedMessages, tabMessages} from '../../lib/sharedMessages';
+import {MARGIN} from '../../lib/theme';
+import {StarRow} from './StarRow';
+
+const m = defineMessages({
+  empty: {
+    id: 'stars.empty',
+    defaultMessage: 'Star a neighborhood from the map',
+  },
+  off: {
+    id: 'stars.notificationsOff',
+    defaultMessage: 'Notifications are off, so alerts can’t reach you.',
+  },
+});
+
+export function StarsScreen() {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const stars = useStars(state => state.stars);
+  const {permission, remedy, ask} = usePushPermission();
+  const cannotAlert =
+    permission === 'denied' ||
+    (permission === 'undetermined' && stars.some(wantsAlerts));
+
+  return (
+    <Page title={intl.formatMessage(tabMessages.Stars)}>
+      <FlashList
+        data={stars}
+        keyExtractor={star => star.neighborhoodId}
+        maintainVisibleContentPosition={{disabled: true}}
+        renderItem={({item}) => <StarRow star={item} onAlertOn={ask} />}
+        ListHeaderComponent={
+          <>
+            {stars.length > 0 && <LiveNotes />}
+            {cannotAlert && (
+              <View style={styles.prompt}>
+                <Notice text={intl.formatMessage(m.off)} action={remedy} />
+              </View>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <PageMessage
+            icon="star-outline"
+            text={intl.formatMessage(m.empty)}
+            action={{
+              label: intl.formatMessage(sharedMessages.openMap),
+              onPress: () => navigation.navigate('Home', {screen: 'Map'}),
+            }}
+          />
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {paddingHorizontal: MARGIN, paddingTop: 8},
+});

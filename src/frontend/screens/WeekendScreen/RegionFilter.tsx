@@ -1,0 +1,68 @@
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {REGIONS, type Region} from '../../../core/regions';
+import {Button} from '../../components/Button';
+import {ChoiceGroup} from '../../components/ChoiceGroup';
+import {ModalSheet} from '../../components/ModalSheet';
+import {defineMessages} from '../../lib/defineMessages';
+import {inLanguage, nameOf, regionText} from '../../lib/placeNames';
+
+const m = defineMessages({
+  region: {id: 'weekend.region', defaultMessage: 'Region'},
+  all: {id: 'weekend.allRegions', defaultMessage: 'All regions'},
+});
+
+type Props = {
+  region: Region | undefined;
+  onChoose: (code: string | undefined) => void;
+};
+
+export function RegionFilter({region, onChoose}: Props) {
+  const intl = useIntl();
+  const [open, setOpen] = useState(false);
+  const all = intl.formatMessage(m.all);
+  const provinceOf = (each: Region) =>
+    inLanguage(intl, each.province, each.provinceKo);
+
+  function choose(code: string | undefined) {
+    setOpen(false);
+    onChoose(code);
+  }
+
+  return (
+    <View style={styles.filter}>
+      <Button
+        kind="secondary"
+        icon="filter"
+        label={region ? regionText(intl, region) : all}
+        testID="region-filter"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <ModalSheet
+          title={intl.formatMessage(m.region)}
+          onClose={() => setOpen(false)}>
+          <Button
+            kind={region ? 'muted' : 'primary'}
+            label={all}
+            onPress={() => choose(undefined)}
+          />
+          {[...new Set(REGIONS.map(provinceOf))].map(province => (
+            <ChoiceGroup
+              key={province}
+              label={province}
+              choices={REGIONS.filter(
+                each => provinceOf(each) === province,
+              ).map(each => ({value: each.code, label: nameOf(intl, each)}))}
+              chosen={region?.code}
+              onChoose={choose}
+            />
+          ))}
+        </ModalSheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({filter: {alignItems: 'flex-start'}});
