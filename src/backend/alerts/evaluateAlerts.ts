@@ -5,10 +5,10 @@ import {inBatches} from '../collections';
 import type {Context} from '../context';
 import {occasionsAt, type CityState} from './occasions';
 import type {Push, PushChannel} from './pushChannel';
-import {recipientsOf, recordSent} from './recipients';
+import {recipientsOf, recordSent, type Recipient} from './recipients';
 
 const BATCH_SIZE = 2000;
-const BATCHES_AT_ONCE = 3;
+const BATCHES_AT_ONCE = 4;
 
 /** Sends every alert that is due, and resolves to how many were accepted. */
 export async function evaluateAlerts(
@@ -18,42 +18,44 @@ export async function evaluateAlerts(
   const {db, stopping} = state;
   const now = state.now();
   const occasions = occasionsAt(state, now);
+  const limit = pLimit(BATCHES_AT_ONCE);
   let acceptedCount = 0;
 
-  for (const kind of PushMessageSchema.entries.kind.options) {
+  async function sendAll(kind: Push['kind']) {
     const bySubject = new Map(occasions[kind].map(due => [due.subject, due]));
     const expiresAt = expiryOf(kind, now);
-    const recipients = await recipientsOf(db, kind, occasions[kind]);
 
-    await pLimit(BATCHES_AT_ONCE).map(
-      inBatches(recipients, BATCH_SIZE),
-      async batch => {
-        if (stopping.aborted) return;
-        const sendable = batch.flatMap(to => {
-          const due = bySubject.get(to.subject);
-          const text = due?.textFor(to);
-          // A briefing is empty when all its stars have left the city's list.
-          if (!due || !text?.body) return [];
-          const push: Push = {
-            deviceId: to.deviceId,
-            pushToken: to.pushToken,
-            occasion: `${kind} ${due.subject} ${due.at}`,
-            kind,
-            createdAt: now,
-            expiresAt,
-            ...text,
-          };
-          return {to, push};
-        });
-        const accepted = await channel.send(sendable.map(({push}) => push));
-        // A refused push uses up no limit, so the next evaluation tries it again.
-        const reached = sendable
-          .filter((_, at) => accepted[at])
-          .map(({to}) => to);
-        await recordSent(db, kind, reached, now);
-        acceptedCount += reached.length;
-      },
-    );
+    function pushFor(to: Recipient) {
+      const due = bySubject.get(to.subject);
+      const text = due?.textFor(to);
+      // A briefing is empty when all its stars have left the city's list.
+      if (!due || !text?.body) return [];
+      const {deviceId, pushToken, subject} = to;
+      const occasion = `${kind} ${subject} ${due.at}`;
+      return {
+        deviceId,
+        pushToken,
+        subject,
+        occasion,
+        kind,
+        createdAt: now,
+        expiresAt,
+        ...text,
+      };
+    }
+
+    const recipients = await recipientsOf(db, kind, occasions[kind]);
+    await limit.map(inBatches(recipients, BATCH_SIZE), async batch => {
+      if (stopping.aborted) return;
+      const pushes = batch.flatMap(pushFor);
+      const accepted = await channel.send(pushes);
+      // A refused push uses up no limit, so the next evaluation tries it again.
+      const reached = pushes.filter((_, at) => accepted[at]);
+      await recordSent(db, kind, reached, now);
+      acceptedCount += reached.length;
+    });
   }
+
+  await Promise.all(PushMessageSchema.entries.kind.options.map(sendAll));
   return acceptedCount;
 }

@@ -59,7 +59,7 @@ export async function recipientsOf(db: Db, kind: Kind, occasions: Occasion[]) {
 export async function recordSent(
   db: Db,
   kind: Kind,
-  recipients: Recipient[],
+  recipients: Pick<Recipient, 'deviceId' | 'subject'>[],
   now: number,
 ) {
   await db.execute(sql`
@@ -71,9 +71,9 @@ export async function recordSent(
     on conflict (device_id, kind, subject) do update set sent_at = excluded.sent_at`);
 }
 
-/** A device may be deleted at any moment, which must not fail the batch that it is in. */
+/** A device that was deleted during the evaluation must not fail the batch that it is in. */
 export function stillRegistered(deviceId: SQL): SQL {
-  return sql`exists (select from devices where devices.device_id = ${deviceId} for key share)`;
+  return sql`exists (select from devices where devices.device_id = ${deviceId})`;
 }
 
 export async function forgetSpentLimits(db: Db, now: number) {

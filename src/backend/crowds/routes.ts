@@ -14,7 +14,7 @@ export function crowdRoutes(router: Router, services: Services) {
     slowReply('neighborhoods', 0, () => [...areas.values()]),
   );
 
-  const liveReply = preparedPer({sharedSeconds: 15, smallest: true});
+  const liveReply = preparedPer({sharedSeconds: 15});
   router.read(API.snapshots, () =>
     liveReply('', crowds.version(), crowds.rows),
   );

@@ -26,13 +26,18 @@ export function column<Row>(
   type: 'text' | 'int' | 'uuid' | 'date' | 'timestamptz',
   valueOf: (row: Row) => string | number | null,
 ): SQL {
-  const values = rows.map(row => {
-    const value = valueOf(row);
-    return type === 'timestamptz' && value !== null
-      ? new Date(value).toISOString()
-      : value;
-  });
-  return sql`${sql.param(values)}::${sql.raw(type)}[]`;
+  const values = rows.map(valueOf);
+  if (type !== 'timestamptz') {
+    return sql`${sql.param(values)}::${sql.raw(type)}[]`;
+  }
+  // A batch holds few distinct times, and spelling one is slow.
+  const spelled = new Map(
+    [...new Set(values)].map(time => [
+      time,
+      time === null ? null : new Date(time).toISOString(),
+    ]),
+  );
+  return sql`${sql.param(values.map(time => spelled.get(time)))}::timestamptz[]`;
 }
 
 export async function readMeta(db: Db, key: string) {

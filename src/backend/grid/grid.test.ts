@@ -89,10 +89,10 @@ test('the old day stays until every row of the new one has arrived', async () =>
 });
 
 describe.skipIf(!hasSharedData)("the city's files (need ../shared)", () => {
-  test('the recorded reply is read', () => {
-    const {date, total, rows} = readGridReply(
+  test('the recorded reply is read', async () => {
+    const {date, total, rows} = await readGridReply([
       sharedText('grid/api-reply-20260708.xml'),
-    );
+    ]);
     expect([date, total, rows.length]).toEqual(['2026-07-08', 253_751, 5]);
     expect(rows[0]).toEqual({
       YMD: '20260708',

@@ -6,16 +6,13 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 
 const SMALLEST_TO_COMPRESS = 512;
 
+// Brotli's best setting saves a tenth more, and takes fifty times as long.
 const ENCODERS = {
-  br: (body: Buffer, best: boolean) =>
+  br: (body: Buffer) =>
     promisify(brotliCompress)(body, {
-      params: {
-        [constants.BROTLI_PARAM_QUALITY]: best ? 11 : 5,
-        [constants.BROTLI_PARAM_SIZE_HINT]: body.length,
-      },
+      params: {[constants.BROTLI_PARAM_QUALITY]: 5},
     }),
-  gzip: (body: Buffer, best: boolean) =>
-    promisify(gzip)(body, {level: best ? 9 : 6}),
+  gzip: (body: Buffer) => promisify(gzip)(body),
 };
 type Encoding = keyof typeof ENCODERS;
 const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
@@ -23,8 +20,6 @@ const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
 type Options = {
   /** How long a shared cache may keep the reply. A browser always asks again. */
   sharedSeconds: number;
-  /** Worth about 2 ms a kilobyte, once, to a reply that every phone polls. */
-  smallest?: boolean;
 };
 
 /** A JSON reply that is serialised once and compressed once, however many ask for it. */
@@ -34,10 +29,7 @@ export class PreparedReply {
   private readonly headers: Record<string, string>;
   private readonly encoded: {[key in Encoding]?: Promise<Buffer>} = {};
 
-  constructor(
-    value: unknown,
-    private readonly options: Options,
-  ) {
+  constructor(value: unknown, options: Options) {
     this.body = Buffer.from(JSON.stringify(value));
     const hash = createHash('sha1').update(this.body).digest('base64url');
     this.tag = `"${hash.slice(0, 16)}"`;
@@ -61,10 +53,7 @@ export class PreparedReply {
       negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS);
     if (!encoding) return this.body;
     reply.header('content-encoding', encoding);
-    return (this.encoded[encoding] ??= ENCODERS[encoding](
-      this.body,
-      this.options.smallest ?? false,
-    ));
+    return (this.encoded[encoding] ??= ENCODERS[encoding](this.body));
   }
 }
 

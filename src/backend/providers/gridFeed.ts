@@ -1,13 +1,16 @@
+import {SaxesParser} from 'saxes';
 import * as v from 'valibot';
 import {CompactDateSchema, NumeralSchema} from './fields';
-import {ask, parseReply, ProviderFault, type Provider} from './request';
+import {
+  askInPieces,
+  ProviderFault,
+  unknownForm,
+  type Provider,
+} from './request';
 import {assertNoData, seoulUrl} from './seoulOpenData';
 
 export const GRID_PAGE_SIZE = 1000;
 const TIMEOUT_MS = 60_000;
-
-/** The 28 columns by sex and age are five sixths of a page, and unused. */
-const AGE_COLUMNS = /<([MF]\d\d)>[^<]*<\/\1>\s*/g;
 
 const RowSchema = v.object({
   YMD: v.string(),
@@ -18,27 +21,43 @@ const RowSchema = v.object({
   SPOP: v.union([v.pipe(NumeralSchema, v.minValue(0)), v.literal('*')]),
 });
 
-const PageSchema = v.object({
-  Se250MSpopLocalResd: v.object({
-    list_total_count: NumeralSchema,
-    row: v.array(RowSchema),
-  }),
-});
+const COLUMNS = Object.keys(RowSchema.entries);
 
-export type GridPage = {
-  date: string;
-  total: number;
-  rows: v.InferOutput<typeof RowSchema>[];
-};
+type GridRow = v.InferOutput<typeof RowSchema>;
+export type GridPage = {date: string; total: number; rows: GridRow[]};
 
-export function readGridReply(body: string): GridPage {
-  const reply = parseReply(body.replace(AGE_COLUMNS, ''));
-  const {success, output} = v.safeParse(PageSchema, reply);
-  if (!success) {
-    assertNoData(reply);
+/** Parsed as it arrives: whole pages, at a megabyte each, pile up faster than they are collected. */
+export async function readGridReply(
+  pieces: AsyncIterable<string> | Iterable<string>,
+): Promise<GridPage> {
+  const rows: GridRow[] = [];
+  const latest = new Map<string, string>();
+  let content = '';
+  const keep = (text: string) => void (content = text);
+
+  const parser = new SaxesParser({position: false});
+  parser.on('error', () => {
+    throw unknownForm();
+  });
+  parser.on('opentag', () => keep(''));
+  parser.on('text', keep);
+  parser.on('cdata', keep);
+  parser.on('closetag', ({name}) => {
+    if (name !== 'row') return void latest.set(name, content.trim());
+    const cells = COLUMNS.map(column => [column, latest.get(column)]);
+    const row = v.safeParse(RowSchema, Object.fromEntries(cells));
+    if (!row.success) throw unknownForm();
+    rows.push(row.output);
+    for (const column of COLUMNS) latest.set(column, '');
+  });
+  for await (const piece of pieces) parser.write(piece);
+  parser.close();
+
+  const total = Number(latest.get('list_total_count'));
+  if (rows.length === 0 || !Number.isInteger(total)) {
+    assertNoData({RESULT: {CODE: latest.get('CODE')}});
     throw new ProviderFault('refused', 'the city has no grid rows');
   }
-  const {list_total_count: total, row: rows} = output.Se250MSpopLocalResd;
   const date = v.safeParse(CompactDateSchema, rows[0]?.YMD);
   if (!date.success || rows.some(row => row.YMD !== rows[0]?.YMD)) {
     throw new ProviderFault('refused', 'a page is not of one date');
@@ -52,7 +71,7 @@ export function fetchGridRows(
   [first, last]: [number, number],
   signal: AbortSignal,
 ): Promise<GridPage> {
-  return ask(
+  return askInPieces(
     seoulUrl(provider, `xml/Se250MSpopLocalResd/${first}/${last}/`),
     readGridReply,
     {timeoutMs: TIMEOUT_MS, signal},

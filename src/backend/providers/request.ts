@@ -1,3 +1,4 @@
+import {text} from 'node:stream/consumers';
 import {XMLParser} from 'fast-xml-parser';
 import {reasonOf} from '../errors';
 
@@ -16,6 +17,9 @@ export class ProviderFault extends Error {
   }
 }
 
+export const unknownForm = () =>
+  new ProviderFault('refused', 'the reply is not in the known form');
+
 export function appliesToEveryCall(error: unknown): boolean {
   return (
     error instanceof ProviderFault &&
@@ -27,7 +31,7 @@ const MAX_REPLY_BYTES = 16 * 2 ** 20;
 
 const xml = new XMLParser({
   parseTagValue: false,
-  isArray: name => name === 'row' || name === 'SeoulRtd.citydata_ppltn',
+  isArray: name => name === 'SeoulRtd.citydata_ppltn',
 });
 
 /** Both bodies answer in XML when they refuse a request for JSON. */
@@ -37,28 +41,32 @@ export function parseReply(body: string): unknown {
       ? xml.parse(body)
       : JSON.parse(body);
   } catch {
-    throw new ProviderFault('refused', 'the reply is neither JSON nor XML');
+    throw unknownForm();
   }
 }
 
-async function readBody({body}: Response) {
-  const chunks: Uint8Array[] = [];
+async function* textOf({body}: Response) {
+  const decoder = new TextDecoder();
   let size = 0;
-  for await (const chunk of body ?? []) {
-    size += chunk.length;
-    if (size > MAX_REPLY_BYTES) throw new Error('the reply is over 16 MB');
-    chunks.push(chunk);
+  try {
+    for await (const bytes of body ?? []) {
+      size += bytes.length;
+      if (size > MAX_REPLY_BYTES) throw new Error('the reply is over 16 MB');
+      yield decoder.decode(bytes, {stream: true});
+    }
+  } catch (error) {
+    throw new ProviderFault('unreachable', reasonOf(error));
   }
-  return new TextDecoder().decode(Buffer.concat(chunks));
 }
+
+type Limits = {timeoutMs: number; signal: AbortSignal};
 
 /** Errors come with any status, so `read` sees every body. */
-export async function ask<Answer>(
+export async function askInPieces<Answer>(
   url: string,
-  read: (body: string) => Answer,
-  limits: {timeoutMs: number; signal: AbortSignal},
+  read: (pieces: AsyncIterable<string>) => Promise<Answer>,
+  {timeoutMs, signal}: Limits,
 ): Promise<Answer> {
-  const {timeoutMs, signal} = limits;
   signal.throwIfAborted();
   // Node 20's AbortSignal.any leaks on a long-lived signal and can lose a timeout.
   const call = new AbortController();
@@ -66,22 +74,24 @@ export async function ask<Answer>(
   const timer = setTimeout(giveUp, timeoutMs);
   signal.addEventListener('abort', giveUp);
 
-  let response: Response;
-  let body: string;
+  let response: Response | undefined;
   try {
     response = await fetch(url, {signal: call.signal, redirect: 'manual'});
-    body = await readBody(response);
+    return await read(textOf(response));
   } catch (error) {
-    throw new ProviderFault('unreachable', reasonOf(error));
+    if (!response) throw new ProviderFault('unreachable', reasonOf(error));
+    if (response.ok || appliesToEveryCall(error)) throw error;
+    throw new ProviderFault('refused', `HTTP ${response.status}`);
   } finally {
     clearTimeout(timer);
     signal.removeEventListener('abort', giveUp);
   }
+}
 
-  try {
-    return read(body);
-  } catch (error) {
-    if (response.ok || appliesToEveryCall(error)) throw error;
-    throw new ProviderFault('refused', `HTTP ${response.status}`);
-  }
+export function ask<Answer>(
+  url: string,
+  read: (body: string) => Answer,
+  limits: Limits,
+) {
+  return askInPieces(url, async pieces => read(await text(pieces)), limits);
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {ProviderFault, type Provider} from './request';
+import {ProviderFault, unknownForm, type Provider} from './request';
 
 const DottedCodeSchema = v.pipe(
   v.object({'RESULT.CODE': v.string()}),
@@ -26,7 +26,7 @@ export function seoulUrl({origin, key}: Provider, path: string): string {
 export function assertNoData(reply: unknown): void {
   const {success, output: code} = v.safeParse(ResultCodeSchema, reply);
   if (!success || !/^[A-Z]+-\d+$/.test(code)) {
-    throw new ProviderFault('refused', 'the reply is not in the known form');
+    throw unknownForm();
   }
   if (code === 'INFO-100') {
     throw new ProviderFault('key', 'the city refused SEOUL_API_KEY (INFO-100)');

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {NumeralSchema} from './fields';
-import {parseReply, ProviderFault} from './request';
+import {parseReply, ProviderFault, unknownForm} from './request';
 
 const PageSchema = v.object({
   response: v.object({
@@ -37,7 +37,7 @@ const ErrorCodeSchema = v.union([
 function faultOf(reply: unknown): ProviderFault {
   const {success, output: code} = v.safeParse(ErrorCodeSchema, reply);
   if (!success || code === 0) {
-    return new ProviderFault('refused', 'the reply is not in the known form');
+    return unknownForm();
   }
   if ([20, 30, 31].includes(code)) {
     return new ProviderFault('key', `TOUR_API_KEY was refused (code ${code})`);
