@@ -54,6 +54,7 @@ test('case 1: a frozen feed goes stale, sends no alert, and is stored once', asy
     await live.sweep();
     expect(await live.evaluateAlerts()).toBe(0);
   }
+  expect((await feed(live)).lastError).toMatch(/over an hour old/);
   const age = feedAge(currentReadings(await snapshots(live), live.now()));
   expect(age).toEqual({
     delayed: true,

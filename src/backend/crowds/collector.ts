@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import {currentReadings, feedAge} from '../../core/freshness';
 import {HOUR} from '../../core/seoulTime';
 import type {Context} from '../context';
 import {reasonOf} from '../errors';
@@ -89,6 +90,9 @@ export function createCollector(
     return outcome;
   }
 
+  const isFrozen = () =>
+    feedAge(currentReadings(crowds.rows(), now()))?.delayed;
+
   return async function sweep() {
     if (now() < pausedUntil) return;
     const startedAt = now();
@@ -104,6 +108,8 @@ export function createCollector(
     } else {
       stoppedSweeps = 0;
       if (read === 0) error = `No readings: ${fault ?? 'the city has none'}.`;
+      else if (isFrozen())
+        error = "The city's newest reading is over an hour old.";
       else if (fault) error = `Some areas were not read: ${fault}.`;
     }
     await feedLog.record('crowds', {updated: read > 0, error});

@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
 import {mkdir} from 'node:fs/promises';
 import {join} from 'node:path';
-import {and, eq, lt, ne} from 'drizzle-orm';
+import {and, desc, eq, lt, ne} from 'drizzle-orm';
 import {HOUR, seoulDate} from '../../core/seoulTime';
 import type {Context} from '../context';
 import {recordedDays} from '../db/schema';
@@ -21,7 +21,9 @@ export async function archiveDays({db, settings, now, stopping}: Context) {
         lt(recordedDays.date, firstUnfinished),
         ne(recordedDays.archivedCount, recordedDays.readingCount),
       ),
-    );
+    )
+    // Newest first, so that a damaged old file holds up no later day.
+    .orderBy(desc(recordedDays.date));
 
   for (const {date} of days) {
     stopping.throwIfAborted();

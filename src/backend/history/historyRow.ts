@@ -47,8 +47,9 @@ function parseHeadCount(cell: string) {
   // People are whole, so a mark before three digits can only group thousands.
   const [, digits] =
     /^([1-9]\d{0,2}(?:[,.'’\s]\d{3})+|\d+)(?:[.,]00?)?$/.exec(cell) ?? [];
-  const count = Number(digits?.replace(/\D/g, ''));
-  if (count <= MAX_HEAD_COUNT) return count;
+  const isScientific = /^\d(\.\d+)?E\+?\d+$/i.test(cell);
+  const count = Number(isScientific ? cell : digits?.replace(/\D/g, ''));
+  if (Number.isInteger(count) && count <= MAX_HEAD_COUNT) return count;
   throw new Error('is not a number of people');
 }
 
@@ -68,7 +69,7 @@ export function createRowReader(header: string[], rules: RowRules) {
       if (!cell) throw new Error(`${name} is empty`);
       try {
         if (known.size > REMEMBERED_CELLS) known.clear();
-        const value = known.get(cell) ?? parse(cell);
+        const value = known.get(cell) ?? parse(cell.normalize('NFKC'));
         known.set(cell, value);
         return value;
       } catch (error) {

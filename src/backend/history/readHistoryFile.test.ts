@@ -65,6 +65,10 @@ test.each([
     'with our words',
     CLEAN.replace('약간 붐빔', 'Busy').replace('여유', ' QUIET '),
   ],
+  [
+    'with numbers spelled otherwise',
+    CLEAN.replace('10000', '1.00E+04').replace('12000', '１２０００'),
+  ],
   ['with decomposed Hangul', CLEAN.normalize('NFD')],
   ['with more columns', CLEAN.replace(/^(.+)$/gm, 'note,$1,')],
   ['joined to another', CLEAN.replace('\nPOI002', `\n${HEADER}POI002`)],
