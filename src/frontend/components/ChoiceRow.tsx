@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSize} from '../hooks/useSize';
 import {Chip} from './Chip';
 
 type Props<T> = {
@@ -10,6 +11,8 @@ type Props<T> = {
   inset: number;
 };
 
+const GAP = 6;
+
 /** A scrolling row of chips that keeps the chosen one in sight. */
 export function ChoiceRow<T extends string | number>({
   label,
@@ -19,12 +22,20 @@ export function ChoiceRow<T extends string | number>({
   inset,
 }: Props<T>) {
   const scroller = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
-  const [middles, setMiddles] = useState<Record<string, number>>({});
-  const middle = middles[String(chosen)];
+  const [{width}, measure] = useSize();
+  // Widths, not places: a browser does not report a chip that has only moved.
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const chosenAt = choices.findIndex(choice => choice.value === chosen);
+  const middle = choices
+    .slice(0, chosenAt + 1)
+    .reduce(
+      (sum, {value}, at) =>
+        sum + (widths[String(value)] ?? 0) * (at === chosenAt ? 0.5 : 1) + GAP,
+      inset - GAP,
+    );
 
   useEffect(() => {
-    if (middle !== undefined && width)
+    if (width)
       scroller.current?.scrollTo({
         x: Math.max(0, middle - width / 2),
         animated: false,
@@ -37,7 +48,7 @@ export function ChoiceRow<T extends string | number>({
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
-      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+      onLayout={measure}>
       <View
         role="radiogroup"
         aria-label={label}
@@ -50,10 +61,9 @@ export function ChoiceRow<T extends string | number>({
             chosen={choice.value === chosen}
             onPress={() => onChoose(choice.value)}
             onLayout={({nativeEvent: {layout}}) =>
-              setMiddles(known => ({
-                ...known,
-                [choice.value]: layout.x + layout.width / 2,
-              }))
+              setWidths(known =>
+                layout.width ? {...known, [choice.value]: layout.width} : known,
+              )
             }
           />
         ))}
@@ -64,5 +74,5 @@ export function ChoiceRow<T extends string | number>({
 
 const styles = StyleSheet.create({
   scroller: {flexGrow: 0, flexShrink: 0},
-  row: {flexDirection: 'row', gap: 6},
+  row: {flexDirection: 'row', gap: GAP},
 });

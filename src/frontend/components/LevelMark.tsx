@@ -14,7 +14,8 @@ type Props = {level: Level | ForecastLevel | undefined; faded?: boolean};
 
 /** A level's colour, and bars that say the same without it. */
 export function LevelMark({level, faded}: Props) {
-  const {colors} = useTheme();
+  const {colors, textScale} = useTheme();
+  const scale = Math.min(textScale, 1.5);
   const {fill, edge} = SWATCHES[level ?? 'none'];
   const steps: readonly unknown[] = FORECAST_LEVELS.some(each => each === level)
     ? FORECAST_LEVELS
@@ -22,14 +23,25 @@ export function LevelMark({level, faded}: Props) {
   const lit = steps.indexOf(level);
   return (
     <View aria-hidden style={[styles.row, faded && styles.faded]}>
-      <View style={[styles.dot, {backgroundColor: fill, borderColor: edge}]} />
+      <View
+        style={[
+          styles.dot,
+          {
+            width: 13 * scale,
+            height: 13 * scale,
+            backgroundColor: fill,
+            borderColor: edge,
+          },
+        ]}
+      />
       {steps.map((_, index) => (
         <View
           key={index}
           style={[
             styles.bar,
             {
-              height: 4 + index * 3,
+              width: 2.5 * scale,
+              height: (4 + index * 3) * scale,
               backgroundColor: index <= lit ? colors.text : colors.border,
             },
           ]}
@@ -42,6 +54,6 @@ export function LevelMark({level, faded}: Props) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: 1.5},
   faded: {opacity: 0.45},
-  dot: {width: 13, height: 13, borderRadius: 7, borderWidth: 1, marginRight: 3},
-  bar: {width: 2.5, borderRadius: 1},
+  dot: {borderRadius: 10, borderWidth: 1, marginRight: 3},
+  bar: {borderRadius: 1},
 });

@@ -17,10 +17,15 @@ type Props = {title: string; onClose: () => void; children: ReactNode};
 /** Open for as long as it is mounted, and sized to its content. */
 export function ModalSheet({title, onClose, children}: Props) {
   const sheet = useRef<BottomSheetModal>(null);
+  const mounted = useRef(false);
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
 
-  useEffect(() => sheet.current?.present(), []);
+  useEffect(() => {
+    mounted.current = true;
+    sheet.current?.present();
+    return () => void (mounted.current = false);
+  }, []);
   useBackPress(true, onClose);
 
   const backdrop = useCallback(
@@ -46,7 +51,8 @@ export function ModalSheet({title, onClose, children}: Props) {
       backdropComponent={backdrop}
       backgroundComponent={SheetGround}
       style={{marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2)}}
-      onDismiss={onClose}>
+      // After unmounting the sheet still slides away, and must not close the next one.
+      onDismiss={() => mounted.current && onClose()}>
       <BottomSheetScrollView>
         <Dialog title={title} onClose={onClose}>
           {children}

@@ -71,6 +71,7 @@ export const DOT_RADII = {
   busy: 6.5,
   crowded: 8,
 };
+const WHOLE_CITY_METRES_PER_DP = 85;
 const CELL_RADIUS_METRES = {smallest: 30, largest: 118};
 
 const paints = new Map<string, AreaPaint>();
@@ -89,6 +90,17 @@ function paintOf(level: Level | 'none', faded: boolean): AreaPaint {
   };
   paints.set(key, paint);
   return paint;
+}
+
+/** Past the zoom at which a phone shows the whole city, dots shrink rather than merge. */
+export function dotRadiusMetres(
+  {dotRadius}: AreaPaint,
+  metresPerDp: number,
+): number {
+  return (
+    dotRadius *
+    Math.min(metresPerDp, Math.sqrt(WHOLE_CITY_METRES_PER_DP * metresPerDp))
+  );
 }
 
 function circlesOf(cells: readonly GridCell[]): SceneCircle[] {

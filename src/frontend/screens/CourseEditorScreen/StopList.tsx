@@ -11,6 +11,9 @@ type Props = {
   footer: ReactElement;
 };
 
+/** Elsewhere a drag scrolls the page. */
+const HANDLE_COLUMN = {right: 0, width: 60};
+
 export function StopList({
   draft: {stops, stopList, departAt, setStay},
   header,
@@ -25,6 +28,7 @@ export function StopList({
       data={rows}
       keyExtractor={row => row.stop.key}
       containerStyle={styles.list}
+      dragHitSlop={HANDLE_COLUMN}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -9,6 +9,7 @@ import {defineMessages} from '../../lib/defineMessages';
 import {nameOf} from '../../lib/placeNames';
 import {MARGIN, TARGET} from '../../lib/theme';
 import {momentText} from '../../lib/timeWords';
+import {touchAction} from '../../lib/touchAction';
 import {ArrivalLevel} from './ArrivalLevel';
 
 const m = defineMessages({
@@ -146,6 +147,7 @@ const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center'},
   texts: {flex: 1, gap: 2},
   handle: {
+    ...touchAction('none'),
     width: TARGET,
     height: TARGET,
     alignItems: 'center',

@@ -44,6 +44,8 @@ export const DockedSheet = memo(function DockedSheet({
         enableDynamicSizing={false}
         animateOnMount={false}
         enableOverDrag={false}
+        // Otherwise the library pads the content, and a focused button can scroll it out of place.
+        overDragResistanceFactor={0}
         enableContentPanningGesture={onClose !== undefined}
         enablePanDownToClose={onClose !== undefined}
         handleComponent={null}

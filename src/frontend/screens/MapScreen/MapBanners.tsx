@@ -61,7 +61,11 @@ function LocationOffer() {
     <View style={[styles.offer, {backgroundColor: colors.surface}]}>
       <Touchable onPress={goToUser} style={styles.enable}>
         <Icon name="navigate" tone="accent" size={16} />
-        <Text variant="label" tone="accent" style={styles.shrinking}>
+        <Text
+          variant="label"
+          tone="accent"
+          maxScale={1.5}
+          style={styles.shrinking}>
           {intl.formatMessage(m.enableLocation)}
         </Text>
       </Touchable>

@@ -54,16 +54,18 @@ export function MapHeader() {
         collapsable={false}
         testID="map-header"
         style={[styles.header, {paddingTop: insets.top + 8}]}>
-        <View style={styles.balance} />
+        <View style={styles.side} />
         <Animated.View style={[styles.middle, pulledDown]}>
           <StatusPill />
         </Animated.View>
-        <IconButton
-          floating
-          icon="search"
-          label={intl.formatMessage(m.search)}
-          onPress={() => navigation.navigate('Search')}
-        />
+        <View style={[styles.side, styles.right]}>
+          <IconButton
+            floating
+            icon="search"
+            label={intl.formatMessage(m.search)}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </View>
       </View>
     </GestureDetector>
   );
@@ -72,13 +74,14 @@ export function MapHeader() {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+
     gap: 6,
     paddingHorizontal: 10,
     zIndex: 1,
     userSelect: 'none',
   },
-  // Centres the pill, and is the first to give way to large text.
-  balance: {width: TARGET, flexShrink: 1000},
+  // Equal sides centre the pill; the empty one gives way to large text.
+  side: {flex: 1},
+  right: {minWidth: TARGET, alignItems: 'flex-end'},
   middle: {flexShrink: 1},
 });

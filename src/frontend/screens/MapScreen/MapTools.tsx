@@ -69,6 +69,8 @@ export function MapTools({legendFolded}: {legendFolded: boolean}) {
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

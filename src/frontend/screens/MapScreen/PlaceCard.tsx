@@ -36,7 +36,9 @@ export function PlaceCard({area, maxHeight}: {area: Area; maxHeight: number}) {
   const {width} = useWindowDimensions();
   const name = nameOf(intl, area);
   const openDetails = () => navigation.navigate('Place', {id: area.id});
-  const large = textScale > 1.3;
+  // Where the card has to scroll, the verdict is what stays in sight.
+  const verdictFirst = textScale > 1.3;
+  const nameTakesRoom = name.length * textScale > 48;
 
   return (
     <DockedSheet
@@ -47,7 +49,10 @@ export function PlaceCard({area, maxHeight}: {area: Area; maxHeight: number}) {
       onClose={mapViewActions.deselect}>
       <View style={styles.card}>
         <View style={styles.titleRow}>
-          <Heading variant={large ? 'tag' : 'heading'} style={styles.title}>
+          <Heading
+            variant={nameTakesRoom ? 'tag' : 'heading'}
+            maxScale={1.5}
+            style={styles.title}>
             {name}
           </Heading>
           <StarButton areaId={area.id} />
@@ -58,7 +63,7 @@ export function PlaceCard({area, maxHeight}: {area: Area; maxHeight: number}) {
             onPress={mapViewActions.deselect}
           />
         </View>
-        <ShownLevel areaId={area.id} />
+        {!verdictFirst && <ShownLevel areaId={area.id} />}
         <View style={styles.buttons}>
           <VerdictButton areaId={area.id} onPress={openDetails} />
           <Button
@@ -68,6 +73,7 @@ export function PlaceCard({area, maxHeight}: {area: Area; maxHeight: number}) {
             style={styles.details}
           />
         </View>
+        {verdictFirst && <ShownLevel areaId={area.id} />}
       </View>
       <OthersHere area={area} />
     </DockedSheet>
@@ -154,13 +160,19 @@ function OthersHere({area}: {area: Area}) {
 }
 
 const styles = StyleSheet.create({
-  card: {paddingHorizontal: 14, paddingTop: 4, paddingBottom: 10},
+  card: {paddingHorizontal: 14, paddingTop: 4, paddingBottom: 6},
   titleRow: {flexDirection: 'row', alignItems: 'center', marginRight: -10},
   title: {flex: 1, paddingVertical: 4},
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 8},
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: 8,
+    marginBottom: 4,
+  },
   verdict: {flexGrow: 100, flexBasis: 190, paddingHorizontal: 10},
   details: {flexGrow: 1, paddingHorizontal: 12},
-  others: {marginTop: -8},
+  others: {marginTop: -6},
   othersRow: {
     alignItems: 'center',
     gap: 8,

@@ -79,7 +79,8 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
         </View>
         {areas.length === 0 && <FirstLoad />}
         {areas.length > 0 && (
-          <View style={styles.passThrough}>
+          <View
+            style={[styles.passThrough, layout.beside && styles.sideBySide]}>
             {(!selected || layout.beside) && (
               <MapTools legendFolded={layout.cramped} />
             )}
@@ -109,5 +110,6 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     pointerEvents: 'box-none',
   },
+  sideBySide: {flexDirection: 'row-reverse', alignItems: 'flex-end'},
   beside: {width: SIDE_COLUMN_WIDTH},
 });

@@ -36,7 +36,10 @@ export function sheetLayout({
     beside,
     foldStrip,
     cardMaxHeight: Math.floor(
-      Math.max(preferred - strip, Math.min(WHOLE_CARD, most - strip)),
+      Math.max(
+        preferred - strip,
+        Math.min(WHOLE_CARD * textScale, most - strip),
+      ),
     ),
     cramped: map.height / textScale < 380,
   };

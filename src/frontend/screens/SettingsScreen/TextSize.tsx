@@ -9,6 +9,7 @@ import {settingsActions} from '../../hooks/stored/settings';
 import {verdictText} from '../../lib/crowdWords';
 import {defineMessages} from '../../lib/defineMessages';
 import {MAX_TEXT_SCALE, TARGET} from '../../lib/theme';
+import {touchAction} from '../../lib/touchAction';
 
 const m = defineMessages({
   title: {id: 'settings.textSize', defaultMessage: 'Text size'},
@@ -74,6 +75,6 @@ export function TextSize() {
 }
 
 const styles = StyleSheet.create({
-  slider: {height: TARGET},
+  slider: {height: TARGET, ...touchAction('none')},
   preview: {padding: 12, borderRadius: 14},
 });

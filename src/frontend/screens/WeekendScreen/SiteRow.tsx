@@ -7,10 +7,10 @@ import {defineMessages} from '../../lib/defineMessages';
 import {siteRegionText} from '../../lib/placeNames';
 
 const m = defineMessages({
-  distance: {id: 'weekend.distance', defaultMessage: '{km} km'},
+  distance: {id: 'weekend.distance', defaultMessage: '{km}\u00A0km'},
   roughDistance: {
     id: 'weekend.roughDistance',
-    defaultMessage: 'roughly {km} km',
+    defaultMessage: 'roughly {km}\u00A0km',
   },
 });
 

@@ -4,7 +4,7 @@ import {hasDot} from '../../../../core/hitTest';
 import type {Area} from '../../../lib/area';
 import {LEVEL_SWATCHES} from '../../../lib/theme';
 import {hatchLines} from '../hatching';
-import type {SceneArea} from '../scene';
+import {dotRadiusMetres, type SceneArea} from '../scene';
 import {toCoordinate, toCoordinates, toPolygons} from './coordinates';
 
 export const CLEAR = '#00000000';
@@ -40,7 +40,7 @@ export const AreaDot = memo(function AreaDot({
   return (
     <Circle
       center={toCoordinate(area.centroid)}
-      radius={paint.dotRadius * metresPerDp}
+      radius={dotRadiusMetres(paint, metresPerDp)}
       fillColor={shown ? paint.dotFill : CLEAR}
       strokeColor={shown ? paint.edge : CLEAR}
       strokeWidth={1}

@@ -3,7 +3,7 @@ import {Circle, Path} from 'react-native-svg';
 import {hasDot} from '../../../../core/hitTest';
 import {toWorld} from '../camera';
 import {hatchLines} from '../hatching';
-import type {SceneArea} from '../scene';
+import {dotRadiusMetres, type SceneArea} from '../scene';
 import {linePath, shapePath} from './paths';
 
 const AreaShape = memo(function AreaShape({area, paint}: SceneArea) {
@@ -42,7 +42,7 @@ const AreaDot = memo(function AreaDot({
     <Circle
       cx={x}
       cy={y}
-      r={paint.dotRadius * metresPerDp}
+      r={dotRadiusMetres(paint, metresPerDp)}
       fill={paint.dotFill}
       stroke={paint.edge}
       strokeWidth={metresPerDp}

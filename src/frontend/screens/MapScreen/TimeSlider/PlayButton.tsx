@@ -1,9 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {focusManager} from '@tanstack/react-query';
-import {memo, useCallback, useEffect, useEffectEvent} from 'react';
+import {memo, useCallback, useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
+import type {Slot} from '../../../../core/seoulTime';
 import {IconButton} from '../../../components/IconButton';
 import {useCity} from '../../../contexts/CityContext';
 import {useTheme} from '../../../contexts/ThemeContext';
@@ -23,6 +24,17 @@ export const PLAY_BUTTON_SPACE = LEFT_MARGIN + TARGET;
 const HOUR_MS = 700;
 const HOUR_MS_WITH_REDUCED_MOTION = 1400;
 
+function playNextHour(nowSlot: Slot) {
+  const view = useMapView.getState();
+  const timeline = timelineOf(view, nowSlot);
+  // The last hour stays on show, and playing from there starts the day again.
+  if (view.playing && timeline.stop === LAST_STOP) mapViewActions.stopPlaying();
+  else
+    mapViewActions.playAt(
+      choiceAtStop(timeline, (timeline.stop % LAST_STOP) + 1),
+    );
+}
+
 export const PlayButton = memo(function PlayButton() {
   const intl = useIntl();
   const {colors} = useTheme();
@@ -30,22 +42,11 @@ export const PlayButton = memo(function PlayButton() {
   const playing = useMapView(view => view.playing);
   const pace = useReducedMotion() ? HOUR_MS_WITH_REDUCED_MOTION : HOUR_MS;
 
-  function playNextHour() {
-    const timeline = timelineOf(useMapView.getState(), nowSlot);
-    // The last hour stays on show, and playing from there starts the day again.
-    if (playing && timeline.stop === LAST_STOP) mapViewActions.stopPlaying();
-    else
-      mapViewActions.playAt(
-        choiceAtStop(timeline, (timeline.stop % LAST_STOP) + 1),
-      );
-  }
-
-  const onBeat = useEffectEvent(playNextHour);
   useEffect(() => {
     if (!playing) return;
-    const timer = setInterval(() => onBeat(), pace);
+    const timer = setInterval(() => playNextHour(nowSlot), pace);
     return () => clearInterval(timer);
-  }, [playing, pace]);
+  }, [playing, pace, nowSlot]);
 
   useFocusEffect(
     useCallback(() => {
@@ -61,7 +62,9 @@ export const PlayButton = memo(function PlayButton() {
     <IconButton
       icon={playing ? 'pause' : 'play'}
       label={intl.formatMessage(playing ? m.pause : m.play)}
-      onPress={playing ? mapViewActions.stopPlaying : playNextHour}
+      onPress={
+        playing ? mapViewActions.stopPlaying : () => playNextHour(nowSlot)
+      }
       style={[styles.button, {backgroundColor: colors.sunken}]}
     />
   );

@@ -26,7 +26,11 @@ export function trackLabels(
       : {stop, text: String(hour).padStart(2, '0'), rank: 2 + rank};
   }).map(({stop, text, rank}) => {
     const width = estimateTextWidth(text, fontSize);
-    const x = clamp(middleOf(track, stop), width / 2, track.width - width / 2);
+    const x = clamp(
+      middleOf(track, stop),
+      width / 2 + 2,
+      track.width - width / 2,
+    );
     return {stop, text, rank, strong: rank < 2, x, y: 0, width, height: 1};
   });
   return withoutCollisions(

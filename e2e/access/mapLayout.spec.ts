@@ -1,0 +1,84 @@
+import {expect, test} from '../support/fixtures';
+
+test('at 390 × 844 the map keeps 40% of the height beside the tallest card', async ({
+  app,
+}) => {
+  await app.openMap();
+  for (const name of [
+    'myeong-dong',
+    'hongdae',
+    'bukchang-dong food',
+    'gwanghwamun square',
+  ]) {
+    await app.pick(name);
+    expect((await app.strip.boundingBox()).y).toBeGreaterThanOrEqual(0.4 * 844);
+    await expect(app.strip.getByRole('button')).toHaveCount(5);
+    await expect(app.button('Details')).toBeInViewport({ratio: 1});
+  }
+});
+
+for (const [width, height, textScale] of [
+  [320, 568, 1],
+  [320, 568, 2],
+  [390, 844, 2],
+]) {
+  test(`at ${width} × ${height} and ${textScale * 100}% text nothing on the map overlaps`, async ({
+    app,
+    page,
+  }) => {
+    async function expectStacked(parts) {
+      await app.stillMap();
+      let bottom = 0;
+      for (const part of [
+        ...parts,
+        page.getByRole('radiogroup'),
+        app.bubble,
+        app.slider,
+        page.getByRole('tablist'),
+      ]) {
+        const box = await part.boundingBox();
+        expect(box.y, `${part}`).toBeGreaterThanOrEqual(bottom - 0.5);
+        bottom = box.y + box.height;
+      }
+      expect(bottom).toBeLessThanOrEqual(height + 0.5);
+    }
+
+    await page.setViewportSize({width, height});
+    await app.store('settings', {textScale});
+    await app.openMap();
+    await expectStacked([
+      app.chip,
+      app.button('Enable location'),
+      app.button('Go to my position'),
+      app.strip,
+    ]);
+
+    await app.cutOffServer();
+    await app.chip.click();
+    await expectStacked([
+      app.chip,
+      app.banner,
+      app.button('Go to my position'),
+      app.strip,
+    ]);
+    await app.pick('myeong-dong');
+    await app.slider.press('PageUp');
+    await expectStacked([app.badge, app.banner, app.strip, app.card]);
+
+    const labels = await app.slider
+      .locator('text')
+      .evaluateAll(all =>
+        all.map(text => text.getBoundingClientRect().toJSON()),
+      );
+    labels.sort((a, b) => a.left - b.left);
+    expect(labels.length).toBeGreaterThanOrEqual(3);
+    labels
+      .slice(1)
+      .forEach((label, before) =>
+        expect(label.left).toBeGreaterThan(labels[before].right),
+      );
+
+    await app.button('Details').click();
+    await expect(page.getByTestId('place-verdict')).toBeVisible();
+  });
+}
