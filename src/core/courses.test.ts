@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {courseProblems, withArrivals} from './courses';
+import {kakaoMapLink, kakaoWebLink, naverMapLink} from './directions';
+import {MINUTE, seoulClock} from './seoulTime';
+
+const NOW = Date.parse('2027-01-08T15:30:40+09:00');
+
+test('an arrival is the last one, its stay, and the distance at 15 km/h', () => {
+  const kmNorth = km => ({lat: 37 + km / 111.195, lng: 127});
+  const stops = [
+    {...kmNorth(0), stayMinutes: 60},
+    {...kmNorth(5), stayMinutes: 30},
+    {...kmNorth(20), stayMinutes: 60},
+  ];
+  const arrivals = withArrivals(stops, Date.parse('2027-01-08T22:00+09:00'));
+  expect(arrivals.map(({arrival}) => seoulClock(arrival))).toEqual([
+    '22:00',
+    '23:20',
+    '00:50',
+  ]);
+});
+
+test.each([
+  [{}, {}],
+  [{name: '🌊'.repeat(40), stops: Array(5), departAt: NOW - 40_000}, {}],
+  [{name: '한'.normalize('NFD').repeat(40)}, {}],
+  [
+    {name: ' ', stops: Array(1)},
+    {name: 'nameMissing', stops: 'tooFewStops'},
+  ],
+  [
+    {name: 'a'.repeat(41), stops: Array(6)},
+    {name: 'nameTooLong', stops: 'tooManyStops'},
+  ],
+  [{departAt: NOW - 2 * MINUTE}, {departAt: 'departurePast'}],
+  [{departAt: NaN}, {departAt: 'departureMissing'}],
+])('course rules, case %#', (changes, problems) => {
+  expect(
+    courseProblems(
+      {name: 'Walk', departAt: NOW + MINUTE, stops: Array(2), ...changes},
+      NOW,
+    ),
+  ).toEqual(problems);
+});
+
+test('any names survive each directions link, with the stops in order', () => {
+  const name = fc.string({
+    unit: fc.constantFrom(...'궁a ,/()[]&=?#%+🌊'),
+    minLength: 1,
+  });
+  fc.assert(
+    fc.property(fc.array(name, {minLength: 2, maxLength: 5}), names => {
+      const stops = names.map((name, index) => ({
+        name,
+        lat: 37 + index,
+        lng: 127,
+      }));
+      const between = stops.slice(1, -1).map((_, index) => index + 1);
+
+      const naver = new URL(naverMapLink(stops, 'app')).searchParams;
+      const keys = ['s', ...between.map(index => `v${index}`), 'd'];
+      expect(
+        keys.map(key => ({
+          name: naver.get(`${key}name`),
+          lat: +naver.get(`${key}lat`),
+          lng: +naver.get(`${key}lng`),
+        })),
+      ).toEqual(stops);
+
+      expect([...new URL(kakaoMapLink(stops)).searchParams.keys()]).toEqual([
+        'sp',
+        ...['vp', 'vp2', 'vp3'].slice(0, between.length),
+        'ep',
+        'by',
+      ]);
+
+      const web = decodeURIComponent(new URL(kakaoWebLink(stops)).pathname)
+        .split('/')
+        .slice(3);
+      expect(web).toEqual([
+        'car',
+        ...stops.map(
+          ({name, lat}) => `${name.replace(/[,/]/g, ' ')},${lat},127`,
+        ),
+      ]);
+    }),
+  );
+});

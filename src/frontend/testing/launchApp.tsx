@@ -1,0 +1,70 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import {Platform} from 'react-native';
+import {App} from '../App';
+import {useDevice} from '../hooks/stored/device';
+import {useMapView} from '../hooks/useMapView';
+import {hideToast} from '../hooks/useToast';
+import {createServices} from '../services';
+import {clearReplyCache} from '../services/replyCache';
+import {wipeLocalData} from '../services/wipeLocalData';
+import {NOW} from './standInServer';
+
+export const hidden = {includeHiddenElements: true};
+
+export function freshPhone() {
+  jest.useFakeTimers({now: NOW});
+  jest.clearAllMocks();
+  wipeLocalData();
+  hideToast();
+  clearReplyCache({except: []});
+  useDevice.setState({idsToDelete: []});
+  useMapView.setState(useMapView.getInitialState());
+}
+
+export const phoneServices = () => createServices('https://crowds.example');
+
+export const settle = (ms = 500) =>
+  act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function launchApp({googleKey = false} = {}) {
+  Constants.expoConfig.extra.googleMaps[Platform.OS] = googleKey;
+  render(<App services={phoneServices()} />);
+  await settle();
+  const map = screen.queryByTestId('map');
+  if (map)
+    fireEvent(map, 'layout', {
+      nativeEvent: {layout: {width: 390, height: 640}},
+    });
+  await settle();
+  if (googleKey) fireEvent(screen.getByTestId('google-map'), 'mapReady');
+  await settle();
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await settle();
+}
+
+export function stepSlider(actionName = 'increment') {
+  fireEvent(screen.getByTestId('time-slider'), 'accessibilityAction', {
+    nativeEvent: {actionName},
+  });
+}
+
+export async function tapGoogleMap({lat, lng}) {
+  fireEvent(screen.getByTestId('google-map'), 'press', {
+    nativeEvent: {coordinate: {latitude: lat, longitude: lng}},
+  });
+  await settle();
+}
+
+export const starOf = (neighborhoodId, changes = {}) => ({
+  neighborhoodId,
+  createdAt: '2027-01-07T10:00:00+09:00',
+  quietAlert: false,
+  briefing: false,
+  briefingTime: '08:00',
+  earlyWarn: false,
+  ...changes,
+});

@@ -1,0 +1,140 @@
+// Stand-ins for what only a phone has.
+import fc from 'fast-check';
+import 'react-native-gesture-handler/jestSetup';
+
+fc.configureGlobal({seed: 2027, numRuns: 200});
+
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/lib/module/mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: {expoConfig: require('../app.config')},
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{languageCode: 'en'}],
+  useLocales: () => [{languageCode: 'en'}],
+}));
+jest.mock('expo-linking', () => ({
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(),
+}));
+jest.mock('react-native-share', () => ({open: jest.fn(async () => ({}))}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: {open: jest.fn()},
+}));
+jest.mock('expo-task-manager', () => ({defineTask: jest.fn()}));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(async () => {}),
+  BackgroundTaskResult: {Success: 1, Failed: 2},
+}));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = height => () => ({x: 0, y: 0, width: 390, height});
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: size(844),
+    measureFirstChildLayout: size(844),
+    measureItemLayout: size(60),
+  };
+});
+
+jest.mock('expo-haptics', () => {
+  const played = jest.fn(async () => {});
+  return {
+    selectionAsync: played,
+    performAndroidHapticsAsync: played,
+    AndroidHaptics: {},
+  };
+});
+
+jest.mock('expo-location', () => {
+  const permission = jest.fn(async () => ({status: 'denied'}));
+  return {
+    Accuracy: {},
+    getForegroundPermissionsAsync: permission,
+    requestForegroundPermissionsAsync: permission,
+    getLastKnownPositionAsync: async () => null,
+    getCurrentPositionAsync: jest.fn(),
+  };
+});
+
+jest.mock('expo-notifications', () => {
+  const permission = jest.fn(async () => ({status: 'granted', granted: true}));
+  return {
+    AndroidImportance: {},
+    getPermissionsAsync: permission,
+    requestPermissionsAsync: permission,
+    setNotificationHandler() {},
+    setNotificationChannelAsync: async () => null,
+    scheduleNotificationAsync: jest.fn(async () => ''),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse() {},
+    addNotificationResponseReceivedListener: jest.fn(() => ({remove() {}})),
+  };
+});
+
+jest.mock('react-native-android-widget', () => ({
+  ...jest.requireActual('react-native-android-widget'),
+  requestWidgetUpdate: jest.fn(async () => {}),
+  registerWidgetTaskHandler: jest.fn(),
+}));
+
+jest.mock('@bacons/apple-targets', () => ({
+  ExtensionStorage: class {
+    static written = new Map();
+    static reloadWidget() {}
+    constructor(group) {
+      this.set = (key, value) =>
+        this.constructor.written.set(`${group} ${key}`, value);
+    }
+  },
+}));
+
+jest.mock('react-native-maps', () => {
+  const {View} = require('react-native');
+  const {useImperativeHandle} = require('react');
+  const {logged} = require('./drawLog');
+  const animateCamera = jest.fn();
+  function MapView({ref, ...props}) {
+    useImperativeHandle(ref, () => ({animateCamera}));
+    return <View testID="google-map" {...props} />;
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    animateCamera,
+    Polygon: logged(View),
+    Circle: logged(View),
+    Polyline: View,
+  };
+});
+
+jest.mock('react-native-svg', () => {
+  const svg = jest.requireActual('react-native-svg');
+  const {logged} = require('./drawLog');
+  return {
+    ...svg,
+    __esModule: true,
+    Path: logged(svg.Path),
+    Circle: logged(svg.Circle),
+  };
+});
