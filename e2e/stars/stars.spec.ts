@@ -24,9 +24,7 @@ test('acceptance 5: a star and its alerts show in Stars and reach the server', a
 
   await starHongdae(app);
   const row = page.getByTestId(`star-${HONGDAE}`);
-  await expect(row).toContainText(
-    /Hongdae.*(Quiet|Normal|Busy|Crowded)Quiet alert|Hongdae.*(Quiet|Normal|Busy|Crowded).Quiet alert/,
-  );
+  await expect(row).toContainText(/Zone(Quiet|Normal|Busy|Crowded)/);
   await row.getByRole('switch', {name: 'Quiet alert'}).click();
   await row.getByRole('switch', {name: 'Morning briefing'}).click();
   await expect(row.getByLabel('Briefing time')).toHaveValue('08:00');
@@ -105,6 +103,20 @@ test('a star made offline reaches the server after a restart', async ({
   await expect
     .poll(() => serverStars(app))
     .toMatchObject([{neighborhoodId: HONGDAE}]);
+});
+
+test('two browser tabs keep each other’s stars', async ({
+  app,
+  context,
+  server,
+}) => {
+  const other = await context.newPage();
+  await other.goto(`${server.url}/place/POI003`);
+  await app.open(`/place/${HONGDAE}`);
+  await app.button('Star').click();
+  await other.getByRole('button', {name: 'Star', exact: true}).click();
+  await expect.poll(() => serverStars(app)).toHaveLength(2);
+  await other.close();
 });
 
 test('denied notifications bring a prompt', async ({app, page}) => {

@@ -35,13 +35,17 @@ export function nearestFirst(
         Math.max(km, farthestLocated.get(forecast.regionCode) ?? 0),
       );
   }
-  const placeOf = ({forecast, km}: (typeof sites)[number]) =>
-    forecast.rough
-      ? Math.max(km, farthestLocated.get(forecast.regionCode) ?? 0)
-      : km;
-  return sites.sort(
-    (a, b) =>
-      placeOf(a) - placeOf(b) ||
-      Number(a.forecast.rough) - Number(b.forecast.rough),
-  );
+  return sites
+    .map(({forecast, km}) => ({
+      forecast,
+      km,
+      place: forecast.rough
+        ? Math.max(km, farthestLocated.get(forecast.regionCode) ?? 0)
+        : km,
+    }))
+    .sort(
+      (a, b) =>
+        a.place - b.place ||
+        Number(a.forecast.rough) - Number(b.forecast.rough),
+    );
 }

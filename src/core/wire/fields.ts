@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import {LEVELS} from '../levels';
-import {seoulInstant} from '../seoulTime';
 
 export const AreaIdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(32));
 export const LevelSchema = v.picklist(LEVELS);
@@ -11,7 +10,11 @@ export const LatLngSchema = v.object({lat: v.number(), lng: v.number()});
 export const DateSchema = v.pipe(
   v.string(),
   v.isoDate('Expected a date as YYYY-MM-DD'),
-  v.check(date => !Number.isNaN(seoulInstant(date)), 'No such date'),
+  // Checked for each of a forecast's thousands of rows, where luxon is too slow.
+  v.check(
+    date => new Date(date).getUTCDate() === Number(date.slice(8)),
+    'No such date',
+  ),
 );
 
 export const ClockSchema = v.pipe(

@@ -3,7 +3,7 @@ import {create} from 'zustand';
 
 type Toast = {
   message: MessageDescriptor;
-  values?: Record<string, number>;
+  values?: Record<string, string>;
 };
 
 export const useToast = create<{toast: Toast | null}>(() => ({toast: null}));

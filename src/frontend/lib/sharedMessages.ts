@@ -15,6 +15,7 @@ export const sharedMessages = defineMessages({
     id: 'shared.noForecast',
     defaultMessage: 'No forecast for this date',
   },
+  noReadings: {id: 'shared.noReadings', defaultMessage: 'No current readings'},
   now: {id: 'shared.now', defaultMessage: 'Now'},
   openMap: {id: 'shared.openMap', defaultMessage: 'Open the map'},
   retry: {id: 'shared.retry', defaultMessage: 'Retry'},

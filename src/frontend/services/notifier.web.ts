@@ -1,5 +1,11 @@
+import {showToast} from '../hooks/useToast';
+import {defineMessages} from '../lib/defineMessages';
 import {openSystemSettings} from '../lib/systemSettings';
 import type {Notifier, PushPermission} from './pushChannel';
+
+const m = defineMessages({
+  alert: {id: 'push.toast', defaultMessage: '{title} — {body}'},
+});
 
 const openListeners = new Set<(neighborhoodId: string | null) => void>();
 
@@ -21,10 +27,15 @@ export const notifier: Notifier = {
   },
 
   async show({id, title, body, neighborhoodId}) {
-    new Notification(title, {body, tag: id}).onclick = () => {
-      window.focus();
-      openListeners.forEach(listener => listener(neighborhoodId));
-    };
+    try {
+      new Notification(title, {body, tag: id}).onclick = () => {
+        window.focus();
+        openListeners.forEach(listener => listener(neighborhoodId));
+      };
+    } catch {
+      // Chrome on Android grants the permission, but lets only a service worker use it.
+      showToast(m.alert, {title, body});
+    }
   },
 
   onOpen(listener) {

@@ -55,14 +55,13 @@ export const CELL_OUTLINES = [
   {color: '#FFFFFF', offset: 3.5, width: 3},
   {color: '#000000', offset: 1, width: 2},
 ];
-/** From the fewest residents to the most. */
-export const CELL_SHADES = [
-  '#DCE8FC',
-  '#A9C5F5',
-  '#6F9CEB',
-  '#336FD6',
-  '#12408F',
-] as const;
+const CELL_SHADES = ['#DCE8FC', '#A9C5F5', '#6F9CEB', '#336FD6', '#12408F'];
+export const CELL_EDGE = '#4F86E0';
+
+/** From the fewest residents to the most, which stand out most from the ground. */
+export function cellShades(dark: boolean): string[] {
+  return dark ? [...CELL_SHADES].reverse() : CELL_SHADES;
+}
 
 export const DOT_RADII = {
   none: 3.5,
@@ -103,7 +102,8 @@ export function dotRadiusMetres(
   );
 }
 
-function circlesOf(cells: readonly GridCell[]): SceneCircle[] {
+function circlesOf(cells: readonly GridCell[], dark: boolean): SceneCircle[] {
+  const shades = cellShades(dark);
   const most = Math.max(1, ...cells.map(cell => cell.residents));
   const {smallest, largest} = CELL_RADIUS_METRES;
   return cells.map(({id, center, residents}) => ({
@@ -112,9 +112,8 @@ function circlesOf(cells: readonly GridCell[]): SceneCircle[] {
     // A circle's area, not its radius, follows the count.
     radiusMetres: Math.max(smallest, largest * Math.sqrt(residents / most)),
     fill:
-      CELL_SHADES[Math.round((residents / most) * (CELL_SHADES.length - 1))] ??
-      CELL_SHADES[0],
-    edge: CELL_SHADES[3],
+      shades[Math.round((residents / most) * (shades.length - 1))] ?? CELL_EDGE,
+    edge: CELL_EDGE,
   }));
 }
 
@@ -127,7 +126,7 @@ export function buildScene({
   cells = [],
   selectedCellId,
 }: SceneState): Scene {
-  const circles = circlesOf(cells);
+  const circles = circlesOf(cells, dark);
   return {
     areas: areas.map(area => {
       const value = shown(area.id);

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {createMMKV} from 'react-native-mmkv';
 import * as v from 'valibot';
 import {create} from 'zustand';
@@ -26,7 +27,7 @@ export function createStoredState<Fields extends v.ObjectEntries>(
 ) {
   const schema = v.object(fields);
   const salvage = (stored: unknown) => v.parse(schema, {...(stored as object)});
-  return create(
+  const store = create(
     persist(() => salvage({}), {
       name,
       version: FORMAT_VERSION,
@@ -39,4 +40,13 @@ export function createStoredState<Fields extends v.ObjectEntries>(
       })),
     }),
   );
+
+  // A browser tab that missed another's change would write over it.
+  if (Platform.OS === 'web') {
+    window.addEventListener(
+      'storage',
+      ({key}) => key?.endsWith(name) && store.persist.rehydrate(),
+    );
+  }
+  return store;
 }

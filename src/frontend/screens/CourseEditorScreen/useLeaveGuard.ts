@@ -4,6 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {Platform} from 'react-native';
 
 type Options = {
   changed: boolean;
@@ -24,6 +25,13 @@ export function useLeaveGuard({changed, closeOverlay}: Options) {
       else setHeld(data.action);
     },
   );
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !changed) return;
+    const askFirst = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', askFirst);
+    return () => window.removeEventListener('beforeunload', askFirst);
+  }, [changed]);
 
   // Leaves a render later, once the guard is down.
   useEffect(() => {

@@ -2,10 +2,14 @@ export const APP_ID = window.location.hostname;
 
 const APP_OPENS_WITHIN = 1200;
 
-/** A browser does not say whether an app took a link, but the page loses focus when one does. */
 export async function openMapApp(appLink: string, webLink: string) {
+  const onPhone = window.matchMedia('(pointer: coarse)').matches;
+  if (!onPhone)
+    return void window.open(webLink, '_blank', 'noopener,noreferrer');
+
+  // A browser does not say whether an app took a link, but the page loses focus when one does.
   window.open(appLink, '_self');
   await new Promise(resolve => setTimeout(resolve, APP_OPENS_WITHIN));
-  if (document.hasFocus())
-    window.open(webLink, '_blank', 'noopener,noreferrer');
+  // This long after the tap, a new tab would be blocked.
+  if (document.hasFocus()) window.open(webLink, '_self');
 }

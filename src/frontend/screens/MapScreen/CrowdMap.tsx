@@ -10,7 +10,7 @@ import {buildScene} from '../../components/map/scene';
 import {SceneMap} from '../../components/map/SceneMap';
 import {useCity, type City} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useLocation} from '../../hooks/useLocation';
+
 import {mapViewActions, useMapView, type Focus} from '../../hooks/useMapView';
 import type {Area} from '../../lib/area';
 
@@ -38,16 +38,16 @@ function cameraFor(
     : null;
 }
 
-export function CrowdMap({
-  viewport,
-  selected,
-}: {
+type Props = {
   viewport: Viewport;
   selected: Area | null;
-}) {
+  user: LatLng | undefined;
+};
+
+export function CrowdMap({viewport, selected, user}: Props) {
   const {areas, areasById, readings, weekOf} = useCity();
   const {dark} = useTheme();
-  const {position} = useLocation();
+
   const slot = useMapView(view => view.slot);
   const focus = useMapView(view => view.focus);
 
@@ -62,9 +62,9 @@ export function CrowdMap({
         shown: id => (slot === null ? readings.get(id) : weekOf(id)[slot]),
         selected,
         dark,
-        user: position,
+        user,
       }),
-    [areas, slot, readings, weekOf, selected, dark, position],
+    [areas, slot, readings, weekOf, selected, dark, user],
   );
 
   const onTap = useCallback(

@@ -108,6 +108,7 @@ function VerdictButton({
   onPress: () => void;
 }) {
   const intl = useIntl();
+  const {textScale} = useTheme();
   const {verdict, text} = useVerdict(areaId);
   const typical = useMapView(view => view.slot !== null);
   // Beside another hour's level, a verdict without "now" in it could be misread.
@@ -126,7 +127,7 @@ function VerdictButton({
       }
       testID="verdict"
       onPress={onPress}
-      style={styles.verdict}
+      style={[styles.verdict, {flexBasis: 190 * textScale}]}
     />
   );
 }
@@ -170,7 +171,7 @@ const styles = StyleSheet.create({
     marginTop: 8,
     marginBottom: 4,
   },
-  verdict: {flexGrow: 100, flexBasis: 190, paddingHorizontal: 10},
+  verdict: {flexGrow: 100, paddingHorizontal: 10},
   details: {flexGrow: 1, paddingHorizontal: 12},
   others: {marginTop: -6},
   othersRow: {

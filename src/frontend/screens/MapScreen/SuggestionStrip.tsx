@@ -15,6 +15,7 @@ import type {Area} from '../../lib/area';
 import {levelWord, usualText} from '../../lib/crowdWords';
 import {defineMessages} from '../../lib/defineMessages';
 import {nameOf} from '../../lib/placeNames';
+import {sharedMessages} from '../../lib/sharedMessages';
 import {TARGET} from '../../lib/theme';
 import {slotText} from '../../lib/timeWords';
 import {DockedSheet} from './DockedSheet';
@@ -39,10 +40,11 @@ const m = defineMessages({
     id: 'strip.usuallyNowhere',
     defaultMessage: 'Nowhere is usually crowded then',
   },
-  noReadings: {id: 'strip.noReadings', defaultMessage: 'No current readings'},
 });
 
-export function SuggestionStrip({folded}: {folded: boolean}) {
+type Props = {folded: boolean; wide: boolean};
+
+export function SuggestionStrip({folded, wide}: Props) {
   const intl = useIntl();
   const {textScale} = useTheme();
   const {width} = useWindowDimensions();
@@ -51,12 +53,12 @@ export function SuggestionStrip({folded}: {folded: boolean}) {
       label={intl.formatMessage(m.label)}
       testID="suggestion-strip"
       contentKey={`${folded} ${textScale} ${width}`}>
-      <Suggestions folded={folded} />
+      <Suggestions folded={folded} wide={wide} />
     </DockedSheet>
   );
 }
 
-function Suggestions({folded}: {folded: boolean}) {
+function Suggestions({folded, wide}: Props) {
   const intl = useIntl();
   const {areas, readings, weekOf, nowSlot} = useCity();
   const slot = useMapView(view => view.slot);
@@ -89,7 +91,7 @@ function Suggestions({folded}: {folded: boolean}) {
     if (areas.some(levelOf))
       return intl.formatMessage(slot === null ? m.nowhere : m.usuallyNowhere);
     return slot === null
-      ? intl.formatMessage(m.noReadings)
+      ? intl.formatMessage(sharedMessages.noReadings)
       : usualText(intl, undefined);
   }
 
@@ -107,7 +109,8 @@ function Suggestions({folded}: {folded: boolean}) {
         <ScrollView
           ref={scroller}
           horizontal
-          showsHorizontalScrollIndicator={false}
+          // A mouse cannot swipe.
+          showsHorizontalScrollIndicator={wide}
           contentContainerStyle={styles.chips}>
           {suggestions.map(({area, level}, place) => (
             // Keyed by place: a step rewords the chips, which is cheaper than making new ones.

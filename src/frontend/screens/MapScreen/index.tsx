@@ -5,6 +5,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useBackPress} from '../../hooks/useBackPress';
+import {useLocation} from '../../hooks/useLocation';
 import {mapViewActions, useMapView} from '../../hooks/useMapView';
 import {useSize} from '../../hooks/useSize';
 import {tabMessages} from '../../lib/sharedMessages';
@@ -34,6 +35,7 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
   const intl = useIntl();
   const {colors, textScale} = useTheme();
   const {areas, areasById} = useCity();
+  const {position} = useLocation();
   const window = useWindowDimensions();
   const selected =
     areasById.get(useMapView(view => view.selectedId) ?? '') ?? null;
@@ -72,7 +74,9 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
         onLayout={measureMap}
         onStartShouldSetResponderCapture={stopPlayingOnTouch}
         style={[styles.map, {backgroundColor: colors.mapOutside}]}>
-        {map.width > 0 && <CrowdMap viewport={viewport} selected={selected} />}
+        {map.width > 0 && (
+          <CrowdMap user={position} viewport={viewport} selected={selected} />
+        )}
         <View onLayout={measureHeader} style={styles.passThrough}>
           <MapHeader />
           <MapBanners short={layout.cramped} cardOpen={selected !== null} />
@@ -87,7 +91,10 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
             <View
               onLayout={measureSheets}
               style={[styles.sheets, layout.beside && styles.beside]}>
-              <SuggestionStrip folded={selected !== null && layout.foldStrip} />
+              <SuggestionStrip
+                folded={selected !== null && layout.foldStrip}
+                wide={layout.beside}
+              />
               {selected && (
                 <PlaceCard area={selected} maxHeight={layout.cardMaxHeight} />
               )}

@@ -1,9 +1,10 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {GridCell} from '../../../core/wire/crowds';
-import {CELL_SHADES} from '../../components/map/scene';
+import {CELL_EDGE, cellShades} from '../../components/map/scene';
 import {SourceTag} from '../../components/SourceTag';
 import {Text} from '../../components/Text';
+import {useTheme} from '../../contexts/ThemeContext';
 import {defineMessages} from '../../lib/defineMessages';
 import {fullDateText} from '../../lib/timeWords';
 
@@ -24,12 +25,13 @@ export function GridLegend({
   dataDate: string;
 }) {
   const intl = useIntl();
+  const {dark} = useTheme();
   const counts = cells.map(cell => cell.residents);
   return (
     <>
       <View testID="grid-legend">
         <View style={styles.range}>
-          {CELL_SHADES.map((shade, index) => (
+          {cellShades(dark).map((shade, index) => (
             <View
               key={shade}
               style={[
@@ -60,7 +62,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: 8,
     borderWidth: 1,
-    borderColor: CELL_SHADES[3],
+    borderColor: CELL_EDGE,
   },
   figures: {marginLeft: 6},
 });

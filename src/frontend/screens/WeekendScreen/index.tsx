@@ -136,7 +136,9 @@ export function WeekendScreen({
         data={sites}
         keyExtractor={({forecast}) => forecast.siteId}
         maintainVisibleContentPosition={{disabled: true}}
-        renderItem={({item}) => <SiteRow {...item} />}
+        renderItem={({item}) => (
+          <SiteRow forecast={item.forecast} km={item.km} />
+        )}
         ListHeaderComponent={filters}
         ListEmptyComponent={
           forecasts ? (

@@ -35,7 +35,7 @@ export function SvgMap(props: MapRendererProps) {
         collapsable={false}
         aria-hidden
         style={[styles.surface, {backgroundColor: colors.mapOutside}]}>
-        {/* Two drawings, so that recolouring the areas leaves the base as it was painted. */}
+        {/* Separate drawings, so that recolouring the areas does not lay out the names again. */}
         <Svg {...size} style={styles.layer}>
           <G transform={world}>
             <BaseLayer />
@@ -55,14 +55,16 @@ export function SvgMap(props: MapRendererProps) {
               <UserDot position={scene.user} metresPerDp={metresPerDp} />
             )}
           </G>
-          {onUserMove && (
+        </Svg>
+        {onUserMove && (
+          <Svg {...size} style={styles.layer}>
             <AreaNames
               dimmed={scene.spotlight !== null}
               frame={frame}
               {...size}
             />
-          )}
-        </Svg>
+          </Svg>
+        )}
       </View>
     </GestureDetector>
   );

@@ -32,7 +32,7 @@ function levelPart(
   const bar = slot === null ? live : week[slot];
   if (!bar)
     return slot === null
-      ? levelWord(intl, undefined)
+      ? intl.formatMessage(sharedMessages.noReadings)
       : usualText(intl, undefined);
   if (bar.level)
     return (slot === null ? levelWord : usualText)(
