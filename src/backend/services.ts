@@ -6,6 +6,7 @@ import {createForecastStore} from './forecasts/forecastStore';
 import {createPopulationGrid} from './grid/populationGrid';
 import {createTypicalValues} from './history/typicalValues';
 import type {Redact} from './log';
+import {createPlaceSearch} from './places/placeSearch';
 import type {Providers} from './providers/chooseProviders';
 import {createReportCounts} from './reports/reportCounts';
 import {createFeedLog} from './status/feedLog';
@@ -21,6 +22,7 @@ export function createServices(
   const crowds = createLiveCrowds(context);
   const typical = createTypicalValues(context);
   const forecasts = createForecastStore(context);
+  const places = createPlaceSearch(context.areas, forecasts);
   const grid = createPopulationGrid(context, seoul, feedLog);
 
   return {
@@ -29,6 +31,7 @@ export function createServices(
     crowds,
     typical,
     forecasts,
+    places,
     grid,
     reportCounts: createReportCounts(context),
     sweep: createCollector(context, seoul, crowds, feedLog),
@@ -37,7 +40,7 @@ export function createServices(
     /** Brings memory and the database into step, whichever server runs the jobs. */
     async synchronize() {
       await crowds.save();
-      for (const held of [crowds, typical, forecasts, grid, feedLog]) {
+      for (const held of [crowds, typical, forecasts, places, grid, feedLog]) {
         await held.refresh();
       }
     },

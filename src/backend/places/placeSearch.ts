@@ -60,13 +60,15 @@ function rankOf({names}: Entry, key: string) {
 export function createPlaceSearch(areas: Areas, forecasts: ForecastStore) {
   let index = {version: -1, entries: [] as Entry[]};
 
-  return function search(query: string): Place[] {
-    if (index.version !== forecasts.version()) {
-      index = {
-        version: forecasts.version(),
-        entries: indexOf(areas, forecasts),
-      };
-    }
+  /** Called ahead of searches too, so that none has to wait for the index. */
+  function refresh() {
+    const version = forecasts.version();
+    if (index.version === version) return;
+    index = {version, entries: indexOf(areas, forecasts)};
+  }
+
+  function search(query: string): Place[] {
+    refresh();
     const words = query.split(/\s+/).map(searchKey).filter(Boolean);
     if (words.length === 0) return [];
     const key = words.join('');
@@ -76,5 +78,7 @@ export function createPlaceSearch(areas: Areas, forecasts: ForecastStore) {
       .sort((a, b) => a.rank - b.rank)
       .slice(0, MAX_RESULTS)
       .map(({place}) => place);
-  };
+  }
+
+  return {refresh, search};
 }

@@ -2,12 +2,11 @@ import {API} from '../http/api';
 import {PreparedReply} from '../http/preparedReply';
 import type {Router} from '../http/router';
 import type {Services} from '../services';
-import {createPlaceSearch} from './placeSearch';
 
-export function placeRoutes(router: Router, {areas, forecasts}: Services) {
-  const search = createPlaceSearch(areas, forecasts);
+export function placeRoutes(router: Router, {places}: Services) {
   router.read(
     API.places,
-    ({query}) => new PreparedReply(search(query.q), {sharedSeconds: 300}),
+    ({query}) =>
+      new PreparedReply(places.search(query.q), {sharedSeconds: 300}),
   );
 }
