@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: 16,
-    paddingVertical: 4,
+    paddingVertical: 3,
     borderRadius: TARGET / 2,
     borderWidth: 1,
   },

@@ -112,7 +112,9 @@ function VerdictButton({
   const {verdict, text} = useVerdict(areaId);
   const typical = useMapView(view => view.slot !== null);
   // Beside another hour's level, a verdict without "now" in it could be misread.
-  const timeless = ['good', 'busyForAWhile', 'noData'].includes(verdict.kind);
+  const timeless = !['quieterLater', 'unknownLater', 'lastSeen'].includes(
+    verdict.kind,
+  );
   return (
     <Button
       kind={
