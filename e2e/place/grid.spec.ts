@@ -65,7 +65,7 @@ test.describe('in dark mode', () => {
     }).toPass();
 
     const [outer, inner] = await page
-      .getByTestId('selected-cell-outline')
+      .getByTestId(/^outline-/)
       .evaluateAll(rings =>
         rings.map(ring => ({
           color: ring.getAttribute('stroke'),

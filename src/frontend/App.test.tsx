@@ -1,6 +1,5 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
-
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
@@ -188,9 +187,7 @@ test('on the Google map a tapped grid cell gets the double outline', async () =>
     '900 residentsNo. 1 of 2 cells in this neighborhood',
   );
   expect(
-    screen
-      .getAllByTestId('selected-cell-outline')
-      .map(ring => ring.props.strokeColor),
+    screen.getAllByTestId(/^outline-/).map(ring => ring.props.strokeColor),
   ).toEqual(['#FFFFFF', '#000000']);
   expect(screen.getByTestId('cell-cell1').props.radius).toBeCloseTo(
     3 * screen.getByTestId('cell-cell0').props.radius,

@@ -1,11 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import type {Colors} from '../lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   tone = 'text',
   size = 22,
@@ -26,7 +27,7 @@ export function Icon({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {alignItems: 'center', justifyContent: 'center'},

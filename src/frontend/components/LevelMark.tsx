@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   FORECAST_LEVELS,
@@ -13,7 +14,7 @@ const SWATCHES = {...LEVEL_SWATCHES, ...FORECAST_SWATCHES};
 type Props = {level: Level | ForecastLevel | undefined; faded?: boolean};
 
 /** A level's colour, and bars that say the same without it. */
-export function LevelMark({level, faded}: Props) {
+export const LevelMark = memo(function LevelMark({level, faded}: Props) {
   const {colors, textScale} = useTheme();
   const scale = Math.min(textScale, 1.5);
   const {fill, edge} = SWATCHES[level ?? 'none'];
@@ -49,7 +50,7 @@ export function LevelMark({level, faded}: Props) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: 1.5},

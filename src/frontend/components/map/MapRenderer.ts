@@ -2,8 +2,9 @@ import type {LatLng} from '../../../core/geometry';
 import type {Camera, Viewport} from './camera';
 import type {Scene} from './scene';
 
-export type MapRendererProps = {
-  scene: Scene;
+export type MapRendererProps = MapControls & {scene: Scene};
+
+export type MapControls = {
   viewport: Viewport;
   /** The map moves when this changes. Null leaves it where it is. */
   target: Camera | null;

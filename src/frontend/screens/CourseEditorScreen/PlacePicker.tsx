@@ -1,11 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {MAX_QUERY_LENGTH, type Place} from '../../../core/wire/outings';
+import type {Place} from '../../../core/wire/outings';
 import {ListRow} from '../../components/ListRow';
-import {Page} from '../../components/Page';
 import {Awaiting, PageMessage} from '../../components/PageMessage';
-import {TextField} from '../../components/TextField';
+import {SearchPage} from '../../components/SearchPage';
 import {usePlaceSearch} from '../../hooks/api/places';
 import {defineMessages} from '../../lib/defineMessages';
 import {inLanguage, nameOf} from '../../lib/placeNames';
@@ -35,7 +33,6 @@ export function PlacePicker({onPick}: {onPick: (place: Place) => void}) {
     isPlaceholderData,
     refetch,
   } = usePlaceSearch(query);
-  const label = intl.formatMessage(m.label);
 
   function emptyList() {
     if (!query)
@@ -46,34 +43,22 @@ export function PlacePicker({onPick}: {onPick: (place: Place) => void}) {
   }
 
   return (
-    <Page
-      stacked
-      title={
-        <TextField
-          autoFocus
-          label={label}
-          placeholder={label}
-          enterKeyHint="search"
-          maxLength={MAX_QUERY_LENGTH}
-          value={typed}
-          onChangeText={setTyped}
+    <SearchPage
+      label={intl.formatMessage(m.label)}
+      query={typed}
+      onQuery={setTyped}
+      data={query ? places : []}
+      keyExtractor={place => `${place.kind} ${place.refId}`}
+
+      ListEmptyComponent={emptyList()}
+      renderItem={({item: place}) => (
+        <ListRow
+          title={nameOf(intl, place)}
+          subtitle={`${intl.formatMessage(m[place.kind])} · ${inLanguage(intl, place.locality, place.localityKo)}`}
+          testID="place-result"
+          onPress={() => onPick(place)}
         />
-      }>
-      <FlashList
-        data={query ? places : []}
-        keyExtractor={place => `${place.kind} ${place.refId}`}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
-        ListEmptyComponent={emptyList()}
-        renderItem={({item: place}) => (
-          <ListRow
-            title={nameOf(intl, place)}
-            subtitle={`${intl.formatMessage(m[place.kind])} · ${inLanguage(intl, place.locality, place.localityKo)}`}
-            testID="place-result"
-            onPress={() => onPick(place)}
-          />
-        )}
-      />
-    </Page>
+      )}
+    />
   );
 }

@@ -1,8 +1,8 @@
-import {memo, useEffect, useRef} from 'react';
+import {memo, useDeferredValue, useEffect, useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Level} from '../../../core/levels';
-import {hourOf} from '../../../core/seoulTime';
+import {hourOf, type Slot} from '../../../core/seoulTime';
 import {isNight, suggestAreas} from '../../../core/suggestions';
 import {Chip} from '../../components/Chip';
 import {LevelMark} from '../../components/LevelMark';
@@ -53,15 +53,24 @@ export function SuggestionStrip({folded, wide}: Props) {
       label={intl.formatMessage(m.label)}
       testID="suggestion-strip"
       contentKey={`${folded} ${textScale} ${width}`}>
-      <Suggestions folded={folded} wide={wide} />
+      <SuggestionsAtChosenHour folded={folded} wide={wide} />
     </DockedSheet>
   );
 }
 
-function Suggestions({folded, wide}: Props) {
+/** The map comes first: in a fast scrub the strip skips the hours that there is no time for. */
+function SuggestionsAtChosenHour(props: Props) {
+  const slot = useDeferredValue(useMapView(view => view.slot));
+  return <Suggestions {...props} slot={slot} />;
+}
+
+const Suggestions = memo(function Suggestions({
+  folded,
+  wide,
+  slot,
+}: Props & {slot: Slot | null}) {
   const intl = useIntl();
   const {areas, readings, weekOf, nowSlot} = useCity();
-  const slot = useMapView(view => view.slot);
   const middle = useMapView(view => view.middle);
   const selectArea = useSelectArea();
   const scroller = useRef<ScrollView>(null);
@@ -125,7 +134,7 @@ function Suggestions({folded, wide}: Props) {
       )}
     </View>
   );
-}
+});
 
 const Suggestion = memo(function Suggestion({
   area,

@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {GridCell} from '../../../core/wire/crowds';
-import {CELL_EDGE, cellShades} from '../../components/map/scene';
+import {CELL_EDGE, cellShades} from '../../components/map/circles';
 import {SourceTag} from '../../components/SourceTag';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';

@@ -3,11 +3,10 @@ import {Circle, Polygon, Polyline} from 'react-native-maps';
 import {hasDot} from '../../../../core/hitTest';
 import type {Area} from '../../../lib/area';
 import {LEVEL_SWATCHES} from '../../../lib/theme';
+import {CLEAR} from '../circles';
 import {hatchLines} from '../hatching';
 import {dotRadiusMetres, type SceneArea} from '../scene';
 import {toCoordinate, toCoordinates, toPolygons} from './coordinates';
-
-export const CLEAR = '#00000000';
 
 // Polygons and dots are never remounted or reordered, and no zIndex ever changes:
 // Android ignores a polygon's zIndex, and on iOS a change makes it vanish.

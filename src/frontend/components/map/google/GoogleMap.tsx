@@ -9,7 +9,7 @@ import type {MapRendererProps} from '../MapRenderer';
 import {AreaDot, AreaHatching, AreaPolygons} from './AreaOverlays';
 import {metresPerDpAt, toGoogleCamera, toLatLng} from './coordinates';
 import {mapStyleFor} from './mapStyle';
-import {Cells, Dimming, Outline, UserDot} from './MarkOverlays';
+import {Circles, Dimming, Outline} from './MarkOverlays';
 
 export function GoogleMap({
   scene,
@@ -90,10 +90,7 @@ export function GoogleMap({
               color={scene.outlineColor}
             />
           )}
-          <Cells scene={scene} metresPerDp={metresPerDp} />
-          {scene.user && (
-            <UserDot position={scene.user} metresPerDp={metresPerDp} />
-          )}
+          <Circles circles={scene.circles} metresPerDp={metresPerDp} />
         </>
       )}
     </MapView>

@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {Circle, Polygon} from 'react-native-maps';
-import type {LatLng} from '../../../../core/geometry';
 import type {Area} from '../../../lib/area';
-import {CELL_OUTLINES, DIM_COLOR, USER_DOT, type Scene} from '../scene';
-import {CLEAR, LAYERS} from './AreaOverlays';
+import {CLEAR, type SceneCircle} from '../circles';
+import {DIM_COLOR} from '../scene';
+import {LAYERS} from './AreaOverlays';
 import {toCoordinate, toCoordinates, toPolygons} from './coordinates';
 
 // prettier-ignore
@@ -55,67 +55,25 @@ export const Outline = memo(function Outline({
   ));
 });
 
-export function Cells({
-  scene: {cells, selectedCell},
+export function Circles({
+  circles,
   metresPerDp,
 }: {
-  scene: Scene;
+  circles: SceneCircle[];
   metresPerDp: number;
 }) {
-  return (
-    <>
-      {cells.map(({id, center, radiusMetres, fill, edge}) => (
-        <Circle
-          key={id}
-          center={toCoordinate(center)}
-          radius={radiusMetres}
-          fillColor={fill}
-          strokeColor={edge}
-          zIndex={LAYERS.marks + 1}
-          testID={`cell-${id}`}
-        />
-      ))}
-      {selectedCell &&
-        CELL_OUTLINES.map(({color, offset, width}) => (
-          <Circle
-            key={color}
-            center={toCoordinate(selectedCell.center)}
-            radius={selectedCell.radiusMetres + offset * metresPerDp}
-            fillColor={CLEAR}
-            strokeColor={color}
-            strokeWidth={width}
-            zIndex={LAYERS.marks + 2}
-            testID="selected-cell-outline"
-          />
-        ))}
-    </>
+  return circles.map(
+    ({id, center, metres, dp, fill, edge, edgeWidth}, order) => (
+      <Circle
+        key={id}
+        center={toCoordinate(center)}
+        radius={metres + dp * metresPerDp}
+        fillColor={fill}
+        strokeColor={edge}
+        strokeWidth={edgeWidth}
+        zIndex={LAYERS.marks + 1 + order}
+        testID={id}
+      />
+    ),
   );
 }
-
-export const UserDot = memo(function UserDot({
-  position,
-  metresPerDp,
-}: {
-  position: LatLng;
-  metresPerDp: number;
-}) {
-  const placed = {center: toCoordinate(position), zIndex: LAYERS.marks + 3};
-  return (
-    <>
-      <Circle
-        {...placed}
-        radius={USER_DOT.haloRadius * metresPerDp}
-        fillColor={USER_DOT.halo}
-        strokeColor={CLEAR}
-      />
-      <Circle
-        {...placed}
-        radius={USER_DOT.radius * metresPerDp}
-        fillColor={USER_DOT.fill}
-        strokeColor={USER_DOT.edge}
-        strokeWidth={2.5}
-        testID="user-position"
-      />
-    </>
-  );
-});

@@ -1,10 +1,10 @@
 import {memo, useMemo} from 'react';
-import {Circle, Path} from 'react-native-svg';
 import {hasDot} from '../../../../core/hitTest';
 import {toWorld} from '../camera';
 import {hatchLines} from '../hatching';
 import {dotRadiusMetres, type SceneArea} from '../scene';
 import {linePath, shapePath} from './paths';
+import {Circle, Path} from './shapes';
 
 const AreaShape = memo(function AreaShape({area, paint}: SceneArea) {
   const outline = useMemo(() => shapePath(area.polygon), [area]);

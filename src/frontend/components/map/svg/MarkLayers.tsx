@@ -1,18 +1,13 @@
 import {memo} from 'react';
-import {Circle, Path} from 'react-native-svg';
-import type {LatLng} from '../../../../core/geometry';
 import type {Area} from '../../../lib/area';
 import {toWorld} from '../camera';
-import {CELL_OUTLINES, DIM_COLOR, USER_DOT, type Scene} from '../scene';
+import type {SceneCircle} from '../circles';
+import {DIM_COLOR} from '../scene';
 import {shapePath} from './paths';
+import {Circle, Path} from './shapes';
 
 const FAR = 300_000;
 const EVERYWHERE = `M${-FAR} ${-FAR}H${FAR}V${FAR}H${-FAR}Z`;
-
-function centredOn(point: LatLng) {
-  const {x, y} = toWorld(point);
-  return {cx: x, cy: y};
-}
 
 export const Dimming = memo(function Dimming({area}: {area: Area}) {
   return (
@@ -44,64 +39,26 @@ export const Outline = memo(function Outline({
   );
 });
 
-export function Cells({
-  scene: {cells, selectedCell},
+export function Circles({
+  circles,
   metresPerDp,
 }: {
-  scene: Scene;
+  circles: SceneCircle[];
   metresPerDp: number;
 }) {
-  return (
-    <>
-      {cells.map(({id, center, radiusMetres, fill, edge}) => (
-        <Circle
-          key={id}
-          {...centredOn(center)}
-          r={radiusMetres}
-          fill={fill}
-          stroke={edge}
-          strokeWidth={metresPerDp}
-          testID={`cell-${id}`}
-        />
-      ))}
-      {selectedCell &&
-        CELL_OUTLINES.map(({color, offset, width}) => (
-          <Circle
-            key={color}
-            {...centredOn(selectedCell.center)}
-            r={selectedCell.radiusMetres + offset * metresPerDp}
-            fill="none"
-            stroke={color}
-            strokeWidth={width * metresPerDp}
-            testID="selected-cell-outline"
-          />
-        ))}
-    </>
-  );
+  return circles.map(({id, center, metres, dp, fill, edge, edgeWidth}) => {
+    const {x, y} = toWorld(center);
+    return (
+      <Circle
+        key={id}
+        cx={x}
+        cy={y}
+        r={metres + dp * metresPerDp}
+        fill={fill}
+        stroke={edge}
+        strokeWidth={edgeWidth * metresPerDp}
+        testID={id}
+      />
+    );
+  });
 }
-
-export const UserDot = memo(function UserDot({
-  position,
-  metresPerDp,
-}: {
-  position: LatLng;
-  metresPerDp: number;
-}) {
-  return (
-    <>
-      <Circle
-        {...centredOn(position)}
-        r={USER_DOT.haloRadius * metresPerDp}
-        fill={USER_DOT.halo}
-      />
-      <Circle
-        {...centredOn(position)}
-        r={USER_DOT.radius * metresPerDp}
-        fill={USER_DOT.fill}
-        stroke={USER_DOT.edge}
-        strokeWidth={2.5 * metresPerDp}
-        testID="user-position"
-      />
-    </>
-  );
-});

@@ -1,8 +1,8 @@
-import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {CITY_HALL} from '../../../../core/geometry';
 import {FARTHEST_METRES_PER_DP, visiblePart} from '../camera';
-import type {MapRendererProps} from '../MapRenderer';
+import type {MapControls} from '../MapRenderer';
 import {between, frameFor, keptNearCity, pointAt, type Frame} from './frame';
 
 const GLIDE_MS = 380;
@@ -11,7 +11,7 @@ const SETTLED_AFTER_MS = 150;
 export type FrameControl = ReturnType<typeof useFrame>[1];
 
 /** Where the drawn map is looking, and the ways to move it. */
-export function useFrame({target, viewport, onSettle}: MapRendererProps) {
+export function useFrame({target, viewport, onSettle}: MapControls) {
   const reducedMotion = useReducedMotion();
   const [frame, setFrame] = useState(() =>
     frameFor(
@@ -56,14 +56,14 @@ export function useFrame({target, viewport, onSettle}: MapRendererProps) {
 
   useEffect(() => () => cancelAnimationFrame(glide.current), []);
 
-  const settle = useEffectEvent(() => {
-    const {middleX, middleY} = visiblePart(viewport);
-    onSettle?.(pointAt(frame, middleX, middleY));
-  });
   useEffect(() => {
-    const timer = setTimeout(() => settle(), SETTLED_AFTER_MS);
+    const {middleX, middleY} = visiblePart(viewport);
+    const timer = setTimeout(
+      () => onSettle?.(pointAt(frame, middleX, middleY)),
+      SETTLED_AFTER_MS,
+    );
     return () => clearTimeout(timer);
-  }, [frame]);
+  }, [frame, viewport, onSettle]);
 
   return [frame, control] as const;
 }

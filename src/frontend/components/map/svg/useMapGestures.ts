@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {Platform, type View} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
-import type {MapRendererProps} from '../MapRenderer';
+import type {MapControls} from '../MapRenderer';
 import {panned, pointAt, zoomed} from './frame';
 import type {FrameControl} from './useFrame';
 
@@ -11,7 +11,7 @@ const WHEEL_PIXELS_PER_DOUBLING = 260;
 
 export function useMapGestures(
   {current, jumpTo, glideTo}: FrameControl,
-  {onTap, onUserMove}: MapRendererProps,
+  {onTap, onUserMove}: MapControls,
 ) {
   const surface = useRef<View>(null);
 

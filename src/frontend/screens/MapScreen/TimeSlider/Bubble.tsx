@@ -1,3 +1,5 @@
+import {memo} from 'react';
+import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -6,9 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import {Text, TEXT_VARIANTS} from '../../../components/Text';
 import {useTheme} from '../../../contexts/ThemeContext';
+import {useMapView} from '../../../hooks/useMapView';
+import type {Bars} from './bars';
+import {stopText} from './stopText';
 
 type Props = {
-  text: string;
+  bars: Bars;
   thumbX: SharedValue<number>;
   held: SharedValue<boolean>;
   trackLeft: number;
@@ -23,7 +28,13 @@ const LIFT_CLEAR_OF_FINGER = 14;
 const WIDEST_TEXT = 215;
 
 /** Reads the thumb's hour, above where the finger is. */
-export function Bubble({text, thumbX, held, trackLeft, width}: Props) {
+export const Bubble = memo(function Bubble({
+  bars,
+  thumbX,
+  held,
+  trackLeft,
+  width,
+}: Props) {
   const {colors, textScale} = useTheme();
   const scale = Math.min(textScale, (width - 2 * EDGE) / WIDEST_TEXT);
   const height = TEXT_VARIANTS.tag.line * scale + 2 * PADDING;
@@ -74,11 +85,21 @@ export function Bubble({text, thumbX, held, trackLeft, width}: Props) {
             maxScale={scale}
             numberOfLines={1}
             style={styles.text}>
-            {text}
+            <Reading bars={bars} />
           </Text>
         </View>
       </Animated.View>
     </Animated.View>
+  );
+});
+
+/** The only part that a step renders again. */
+function Reading({bars}: {bars: Bars}) {
+  return stopText(
+    useIntl(),
+    bars,
+    useMapView(view => view.slot),
+    'short',
   );
 }
 

@@ -1,4 +1,4 @@
-import {memo, useEffect, useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import Animated, {
   useAnimatedProps,
@@ -31,7 +31,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const PART_COUNT = STACK.length;
 const LABEL_SIZE = 12;
 
-export function trackHeight(textScale: number): number {
+function trackHeight(textScale: number): number {
   return GROUND_Y + THUMB_OVERHANG + LABEL_SIZE * 1.4 * textScale;
 }
 
@@ -43,8 +43,7 @@ type Props = {
   crossesMidnight: boolean;
 };
 
-/** Nothing here depends on the thumb, so a step does not redraw it. */
-export const TrackChart = memo(function TrackChart({
+export function TrackChart({
   track,
   bars,
   firstSlot,
@@ -146,7 +145,7 @@ export const TrackChart = memo(function TrackChart({
       ))}
     </Svg>
   );
-});
+}
 
 type PartsProps = {
   track: Track;
