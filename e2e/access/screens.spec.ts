@@ -49,6 +49,25 @@ async function onEveryScreen(app, page, check) {
   await look('deletion', page.getByRole('dialog'));
 }
 
+test('a sheet holds the keyboard’s focus, and Escape hands it back', async ({
+  app,
+  page,
+}) => {
+  await app.open('/settings');
+  await app.button('Delete my data').press('Enter');
+  await expect(page.getByRole('dialog')).toBeFocused();
+  for (let presses = 0; presses < 6; presses++) {
+    await page.keyboard.press('Tab');
+    expect(
+      await page
+        .getByRole('dialog')
+        .evaluate(dialog => dialog.contains(document.activeElement)),
+    ).toBe(true);
+  }
+  await page.keyboard.press('Escape');
+  await expect(app.button('Delete my data')).toBeFocused();
+});
+
 function layoutFaults() {
   const shown = element =>
     element.checkVisibility() && !element.closest('[aria-hidden="true"]');

@@ -7,7 +7,7 @@ import {driveApp} from './driveApp';
 const fromRoot = path =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-export const WEB_ROOT = process.env.WEB_ROOT ?? fromRoot('dist/web');
+const WEB_ROOT = fromRoot('dist/web');
 export const sharedData = path => fromRoot(`../shared/data/${path}`);
 export const OFFICIAL_AREAS = sharedData('seoul/areas-121.zip');
 export const hasSharedData = existsSync(OFFICIAL_AREAS);

@@ -1,5 +1,5 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {memo, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SheetGround} from '../../components/SheetGround';
 import {useTheme} from '../../contexts/ThemeContext';
@@ -18,7 +18,7 @@ type Props = {
 const FULLY_OPEN = ['100%'];
 
 /** A sheet in a box of its own, as tall as its content: two of them cannot overlap. */
-export const DockedSheet = memo(function DockedSheet({
+export function DockedSheet({
   label,
   testID,
   contentKey,
@@ -71,7 +71,7 @@ export const DockedSheet = memo(function DockedSheet({
       <View style={[styles.frame, {borderColor: colors.border}]} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   box: {borderRadius: 20, overflow: 'hidden'},
