@@ -61,6 +61,7 @@ export function buildWeb() {
     run('npx expo export --platform web --output-dir ../../dist/web', {
       cwd: join(ROOT, 'src/frontend'),
       env: {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
+      stdio: 'pipe',
     });
     console.log('Compressing it…');
     await precompress(join(ROOT, 'dist/web'));

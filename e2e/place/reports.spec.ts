@@ -31,6 +31,19 @@ test.describe('in the neighborhood', () => {
     await expect(page.getByTestId('report-counts')).toHaveText('Quiet 1');
   });
 
+  test('a double tap is one report, not a refused second', async ({
+    app,
+    page,
+  }) => {
+    await app.button('Report crowd level').click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', {name: 'Busy'})
+      .dblclick();
+    await expect(page.getByTestId('report-counts')).toHaveText('Busy 1');
+    await expect(page.getByText('Report sent. Thank you!')).toBeVisible();
+  });
+
   test('acceptance 9: in airplane mode a report is queued, then sent on reconnecting', async ({
     app,
     page,

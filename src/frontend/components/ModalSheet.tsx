@@ -1,8 +1,9 @@
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useCallback, useEffect, useRef, type ReactNode} from 'react';
+import {useCallback, useEffect, useRef, useState, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStore, useStore, type StoreApi} from 'zustand';
 import {useTheme} from '../contexts/ThemeContext';
 import {useBackPress} from '../hooks/useBackPress';
 import {useFocusOnOpen} from '../hooks/useFocusOnOpen';
@@ -14,30 +15,28 @@ import {Heading} from './Text';
 
 type Props = {title: string; onClose: () => void; children: ReactNode};
 
+/** After unmounting, a sheet still slides away in its portal. By then it must do nothing. */
+type Openness = StoreApi<boolean>;
+
 /** Open for as long as it is mounted, and sized to its content. */
 export function ModalSheet({title, onClose, children}: Props) {
   const sheet = useRef<BottomSheetModal>(null);
-  const mounted = useRef(false);
+  const [openness] = useState(() => createStore<boolean>(() => true));
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
 
   useEffect(() => {
-    mounted.current = true;
+    openness.setState(true);
     sheet.current?.present();
-    return () => void (mounted.current = false);
-  }, []);
+    return () => openness.setState(false);
+  }, [openness]);
   useBackPress(true, onClose);
 
   const backdrop = useCallback(
     () => (
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={() => sheet.current?.dismiss()}
-        style={styles.backdrop}
-      />
+      <Backdrop openness={openness} onPress={() => sheet.current?.dismiss()} />
     ),
-    [],
+    [openness],
   );
 
   return (
@@ -51,10 +50,9 @@ export function ModalSheet({title, onClose, children}: Props) {
       backdropComponent={backdrop}
       backgroundComponent={SheetGround}
       style={{marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2)}}
-      // After unmounting the sheet still slides away, and must not close the next one.
-      onDismiss={() => mounted.current && onClose()}>
+      onDismiss={() => openness.getState() && onClose()}>
       <BottomSheetScrollView>
-        <Dialog title={title} onClose={onClose}>
+        <Dialog openness={openness} title={title} onClose={onClose}>
           {children}
         </Dialog>
       </BottomSheetScrollView>
@@ -62,20 +60,47 @@ export function ModalSheet({title, onClose, children}: Props) {
   );
 }
 
-function Dialog({title, onClose, children}: Props) {
+function Backdrop({
+  openness,
+  onPress,
+}: {
+  openness: Openness;
+  onPress: () => void;
+}) {
+  return (
+    useStore(openness) && (
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onPress}
+        style={styles.backdrop}
+      />
+    )
+  );
+}
+
+function Dialog({
+  openness,
+  title,
+  onClose,
+  children,
+}: Props & {openness: Openness}) {
   const intl = useIntl();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const open = useStore(openness);
   const dialog = useFocusOnOpen();
   return (
     <View
       ref={dialog}
       role="dialog"
-      aria-modal
+      aria-modal={open}
+      aria-hidden={!open}
       aria-label={title}
       tabIndex={-1}
       style={[
         styles.dialog,
+        !open && styles.closing,
         {
           paddingBottom: insets.bottom + MARGIN,
           backgroundColor: colors.surface,
@@ -104,6 +129,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 20,
     outlineWidth: 0,
   },
+  closing: {pointerEvents: 'none'},
   header: {flexDirection: 'row', alignItems: 'center', marginRight: -12},
   title: {flex: 1},
 });
