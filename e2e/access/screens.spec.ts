@@ -10,7 +10,8 @@ async function onEveryScreen(app, page, check) {
     await expect(page.getByRole('dialog')).toBeHidden();
   };
   const look = async (screen, sign) => {
-    await expect(sign.first()).toBeVisible();
+    await sign.first().scrollIntoViewIfNeeded();
+    await expect(sign.first()).toBeInViewport();
     await page.waitForTimeout(500);
     await test.step(screen, () => check(screen));
   };

@@ -32,6 +32,22 @@ test('a tap near a dot opens its card, below the strip, and brings the area into
   await expect(page.getByTestId('map-dimming')).toHaveCount(0);
 });
 
+test('the strip and the card open every time, on a slow phone too', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.openMap();
+  const devTools = await context.newCDPSession(page);
+  for (const rate of [1, 1, 4, 4]) {
+    await devTools.send('Emulation.setCPUThrottlingRate', {rate});
+    await app.strip.getByRole('button').first().click();
+    await expect(page.getByTestId('verdict')).toBeInViewport();
+    await expect(app.strip.getByRole('heading')).toBeInViewport();
+    await app.card.getByRole('button', {name: 'Close'}).click();
+  }
+});
+
 test('a swipe down closes the card', async ({app}) => {
   await app.openMap();
   await app.pick('hongdae');

@@ -7,6 +7,7 @@ test('refreshes on a tap, on a pull, on return, and every five minutes', async (
   page,
   server,
 }) => {
+  await app.controlClock();
   await app.openMap();
   const ways = [
     ['quiet', () => app.chip.click()],
@@ -51,6 +52,7 @@ test('a launch with the server out of reach paints from the cache', async ({
 });
 
 test('a slow server gives the offline banner', async ({app, page}) => {
+  await app.controlClock();
   await app.openMap();
   await page.route(/\/snapshots$/, () => {});
   await Promise.all([page.waitForRequest(/\/snapshots$/), app.chip.click()]);
@@ -95,6 +97,7 @@ test.describe('a feed that freezes', () => {
     server,
   }) => {
     await switchFeed(server, HONGDAE, 'busy');
+    await app.controlClock();
     await app.openMap();
     const freshFill = await app.area(HONGDAE).getAttribute('fill');
 

@@ -12,6 +12,7 @@ test.describe('in the neighborhood', () => {
   test.use(IN_SEOUL);
 
   test.beforeEach(async ({app, page}) => {
+    await app.controlClock();
     await app.open(`/place/${HONGDAE}`);
     await expect(page.getByTestId('report-counts')).toHaveText('None yet');
   });

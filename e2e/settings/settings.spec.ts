@@ -15,6 +15,7 @@ test.describe('with data on the phone and the server', () => {
   let deviceId;
 
   test.beforeEach(async ({app}) => {
+    await app.controlClock();
     await app.store('stars', {stars: [STAR], unsent: true});
     await app.store('courses', {courses: [COURSE]});
     await app.store('reports', {reports: [REPORT]});

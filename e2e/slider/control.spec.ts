@@ -125,6 +125,7 @@ test('a touch, the pause button or leaving the screen stops play', async ({
   app,
   page,
 }) => {
+  await app.controlClock();
   await app.openMap();
   const stoppers = [
     () => page.touchscreen.tap(20, 160),

@@ -170,6 +170,7 @@ test('field case 12: the chosen hour stays, with no haptic, as polls land and ho
   page,
 }) => {
   await countHaptics(page);
+  await app.controlClock();
   await app.openMap();
   await app.tapStop(4);
   await expect(app.badge).toContainText('Fri 19:00');
@@ -213,6 +214,7 @@ test('steps make no request, work offline, and the week is refreshed hourly on a
   app,
   page,
 }) => {
+  await app.controlClock();
   await app.openMap();
   const [reply] = await Promise.all([
     page.waitForResponse(/\/patterns$/),

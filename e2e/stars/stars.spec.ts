@@ -64,6 +64,7 @@ test('acceptance 6: one push when a star turns quiet, and none for a second time
   }
 
   await standInNotifications(page, 'granted');
+  await app.controlClock();
   await starHongdae(app);
   await page.getByRole('switch', {name: 'Quiet alert'}).click();
   await expect
@@ -90,6 +91,7 @@ test('a star made offline reaches the server after a restart', async ({
   app,
   page,
 }) => {
+  await app.controlClock();
   await app.open(`/place/${HONGDAE}`);
   await expect(page.getByTestId('place-verdict')).toBeVisible();
   await app.cutOffServer();

@@ -19,6 +19,7 @@ export async function driveApp(page, server) {
       return {scale: a, x: e, y: f};
     });
 
+  let clock;
   const app = {
     slider,
     button,
@@ -32,7 +33,22 @@ export async function driveApp(page, server) {
     area: id => page.getByTestId(`area-${id}`),
     tab: name => page.getByRole('tab', {name}),
 
-    open: (path = '/') => page.goto(server.url + path),
+    /** Before opening, in a test that skips time. Fake timers hide races, so others go without. */
+    async controlClock() {
+      clock = 'fake';
+      await page.clock.install({time: server.now()});
+    },
+
+    async open(path = '/') {
+      if (!clock) {
+        clock = 'shifted';
+        await page.addInitScript(shift => {
+          const realNow = Date.now;
+          Date.now = () => realNow() + shift;
+        }, server.now() - Date.now());
+      }
+      await page.goto(server.url + path);
+    },
 
     /** Waits until the readings and the typical week are both drawn. */
     async openMap(path = '/') {
@@ -42,6 +58,7 @@ export async function driveApp(page, server) {
       await expect(
         page.locator('[data-testid^="area-"]:not([data-level="none"])').first(),
       ).toBeAttached();
+      await expect(app.strip.getByRole('heading')).toBeInViewport();
       await app.stillMap();
     },
 
@@ -122,7 +139,7 @@ export async function driveApp(page, server) {
         .click();
       await page.getByRole('textbox').fill(name);
       await page.keyboard.press('Enter');
-      await expect(app.card).toBeVisible();
+      await expect(app.card.getByRole('heading')).toBeInViewport();
       await app.stillMap();
     },
 
@@ -154,7 +171,7 @@ export async function driveApp(page, server) {
     async passTime(ms) {
       server.setNow(server.now() + ms);
       await server.sweep();
-      await page.clock.fastForward(ms);
+      if (clock) await page.clock.fastForward(ms);
     },
 
     /** The page itself stays loadable, as a phone's app does. */

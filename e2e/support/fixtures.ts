@@ -56,7 +56,7 @@ export const test = base.extend({
       if (url.startsWith('http') && !url.startsWith(server.url))
         faults.push(`Called ${url}`);
     });
-    await page.clock.install({time: server.now()});
+
     await use(await driveApp(page, server));
     await page.close();
     expect(faults).toEqual([]);

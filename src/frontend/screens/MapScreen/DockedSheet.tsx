@@ -15,7 +15,8 @@ type Props = {
   children: ReactNode;
 };
 
-const FULLY_OPEN = ['100%'];
+// At 100% the sheet's position is 0, which the library takes for none, and it never opens.
+const FULLY_OPEN = ['99.99%'];
 
 /** A sheet in a box of its own, as tall as its content: two of them cannot overlap. */
 export function DockedSheet({
