@@ -1,3 +1,4 @@
+import {centreOf} from '../support/driveApp';
 import {expect, test} from '../support/fixtures';
 
 test('at 390 × 844 the map keeps 40% of the height beside the tallest card', async ({
@@ -82,3 +83,42 @@ for (const [width, height, textScale] of [
     await expect(page.getByTestId('place-verdict')).toBeVisible();
   });
 }
+
+test('a finger scrolls what does not fit: the card, the strip, the days and a long sheet', async ({
+  app,
+  page,
+}) => {
+  async function expectScrolls(content, from, by) {
+    const before = await content.boundingBox();
+    await app.drag(from, by);
+    await expect
+      .poll(async () => {
+        const {x, y} = await content.boundingBox();
+        return before.x - x + (before.y - y);
+      })
+      .toBeGreaterThan(40);
+  }
+
+  await app.store('settings', {textScale: 2});
+  await app.openMap();
+  for (const first of [
+    app.strip.getByRole('button').first(),
+    page.getByRole('radio').first(),
+  ]) {
+    await expectScrolls(
+      first,
+      {x: 300, y: (await centreOf(first)).y},
+      {dx: -150},
+    );
+  }
+  await app.pick('myeong-dong');
+  await expectScrolls(page.getByTestId('verdict'), await centreOf(app.card), {
+    dy: -120,
+  });
+
+  await app.tab('Weekend').click();
+  await page.getByTestId('region-filter').click();
+  const region = page.getByRole('radio', {name: 'Jongno-gu'});
+  await region.hover();
+  await expectScrolls(region, {x: 200, y: 600}, {dy: -200});
+});
