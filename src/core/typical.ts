@@ -37,7 +37,7 @@ export function packWeek(week: TypicalWeek): PackedWeek {
   ];
 }
 
-export function unpackSlot(
+function unpackSlot(
   [scores, dayCounts]: PackedWeek,
   slot: Slot,
 ): Typical | null {

@@ -6,7 +6,7 @@ import {oneAtATime} from '../lib/oneAtATime';
 import type {ApiClient} from './apiClient';
 import type {Notifier, PushChannel} from './pushChannel';
 
-export const LOCAL_PUSH_TOKEN = 'local';
+const LOCAL_PUSH_TOKEN = 'local';
 
 /** Push without a vendor: the app collects the device's outbox from our server. */
 export function createLocalPushChannel(

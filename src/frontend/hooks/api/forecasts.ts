@@ -14,7 +14,10 @@ export function useForecastDates() {
 }
 
 export function useForecasts(date: string) {
-  return useResource(forecastsOn(date), {every: HOUR});
+  return useResource(forecastsOn(date), {
+    every: HOUR,
+    isEmpty: sites => sites.length === 0,
+  });
 }
 
 export function useRegionForecasts(date: string, region: string) {

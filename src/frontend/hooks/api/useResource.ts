@@ -7,13 +7,14 @@ import {
 } from '../../services/replyCache';
 
 const RETRY_AFTER_FAILURE = 30_000;
+const FIRST_RETRY_WHEN_EMPTY = 2500;
 
 type Options<T> = {
   /** How often it is asked for again in the foreground. */
   every: number;
   /** Also ask on each return to the foreground, however recent the last reply. */
   onEachReturn?: boolean;
-  /** An empty reply from a server that has only just started is soon asked for again. */
+  /** A server that has just started may have nothing yet, so it is asked again soon, then less often. */
   isEmpty?: (data: T) => boolean;
   enabled?: boolean;
   load?: () => Promise<T>;
@@ -34,9 +35,10 @@ export function useResource<T>(
     staleTime: every,
     refetchOnWindowFocus: onEachReturn ? 'always' : true,
     refetchOnReconnect: onEachReturn ? 'always' : true,
-    refetchInterval: ({state: {status, data}}) => {
+    refetchInterval: ({state: {status, data, dataUpdateCount}}) => {
       if (status === 'error') return RETRY_AFTER_FAILURE;
-      return data !== undefined && isEmpty?.(data) ? 5000 : every;
+      if (data === undefined || !isEmpty?.(data)) return every;
+      return Math.min(every, FIRST_RETRY_WHEN_EMPTY * 2 ** dataUpdateCount);
     },
     enabled,
   });

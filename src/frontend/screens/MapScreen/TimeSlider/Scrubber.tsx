@@ -19,7 +19,6 @@ const m = defineMessages({label: {id: 'slider.label', defaultMessage: 'Time'}});
 
 export function Scrubber({track, bars}: {track: Track; bars: Bars}) {
   const intl = useIntl();
-
   const {nowSlot} = useCity();
   const chosenDay = useMapView(view => view.day);
   const slot = useMapView(view => view.slot);
