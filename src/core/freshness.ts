@@ -40,6 +40,11 @@ export function currentReadings(
   return readings;
 }
 
+/** A stale reading cannot stand for now, so it has no level here. */
+export function freshLevel(reading: Reading | undefined): Level | undefined {
+  return reading?.stale ? undefined : reading?.level;
+}
+
 export type FeedAge = {updatedAt: number; measuredAt: number; delayed: boolean};
 
 export function feedAge(

@@ -47,8 +47,12 @@ export function seoulClock(time: number): string {
   return inSeoul(time).toFormat('HH:mm');
 }
 
+export function hourDigits(hour: number): string {
+  return String(hour).padStart(2, '0');
+}
+
 export function hourLabel(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
+  return `${hourDigits(hour)}:00`;
 }
 
 export function seoulIso(time: number): string {

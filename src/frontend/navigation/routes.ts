@@ -1,4 +1,7 @@
-import type {NavigatorScreenParams} from '@react-navigation/native';
+import {
+  StackActions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 
 /** Parameters that come from links are text, and may be anything. */
 export type TabParams = {
@@ -16,6 +19,8 @@ export type StackParams = {
   /** "new" starts a course. */
   CourseEditor: {id: string};
 };
+
+export const BACK_TO_MAP = StackActions.popTo('Home', {screen: 'Map'});
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation

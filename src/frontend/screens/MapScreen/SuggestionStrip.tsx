@@ -1,6 +1,7 @@
 import {memo, useDeferredValue, useEffect, useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {freshLevel} from '../../../core/freshness';
 import type {Level} from '../../../core/levels';
 import {hourOf, type Slot} from '../../../core/seoulTime';
 import {isNight, suggestAreas} from '../../../core/suggestions';
@@ -81,9 +82,7 @@ const Suggestions = memo(function Suggestions({
 
   function levelOf({id}: Area) {
     if (slot !== null) return weekOf(id)[slot]?.level;
-    const reading = readings.get(id);
-    // A stale reading cannot support a suggestion.
-    return reading?.stale ? undefined : reading?.level;
+    return freshLevel(readings.get(id));
   }
 
   const hour = hourOf(slot ?? nowSlot);

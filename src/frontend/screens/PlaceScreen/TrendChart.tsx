@@ -2,7 +2,7 @@ import {Fragment} from 'react';
 import {useIntl} from 'react-intl';
 import Svg, {Circle, Line, Path, Rect} from 'react-native-svg';
 import {LEVELS, scoreOf, type Level} from '../../../core/levels';
-import {hourOf, type Slot} from '../../../core/seoulTime';
+import {hourDigits, hourOf, type Slot} from '../../../core/seoulTime';
 import type {Typical} from '../../../core/typical';
 import {HOURS_AHEAD} from '../../../core/verdict';
 import {ChartText} from '../../components/ChartText';
@@ -50,7 +50,7 @@ export function TrendChart({
     const text =
       ahead === 0
         ? intl.formatMessage(sharedMessages.now)
-        : String(hourOf(slot)).padStart(2, '0');
+        : hourDigits(hourOf(slot));
     return {
       text,
       strong,

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {freshLevel} from '../../../core/freshness';
 import {slotAfter} from '../../../core/seoulTime';
 import {HOURS_AHEAD, type Verdict} from '../../../core/verdict';
 import {LevelLine} from '../../components/LevelLine';
@@ -45,8 +46,7 @@ export function TrendSection({
   const readAhead = touched ?? quieterAhead ?? 0;
   const readSlot = slotAfter(nowSlot, readAhead);
   const readout = `${slotText(intl, readSlot)} · ${recordedText(intl, week[readSlot], readSlot)}`;
-  const reading = readings.get(areaId);
-  const liveLevel = reading?.stale ? undefined : reading?.level;
+  const liveLevel = freshLevel(readings.get(areaId));
   const layout = trendLayout(intl, width, textScale);
   const title = intl.formatMessage(m.title);
 

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {LEVELS, scoreOf} from '../../../core/levels';
+import {hourDigits} from '../../../core/seoulTime';
 import type {TypicalWeek} from '../../../core/typical';
 import {ChartText} from '../../components/ChartText';
 import {HatchedRect} from '../../components/HatchedRect';
@@ -107,7 +108,7 @@ const Cells = memo(function Cells({
           x={cornerOf(hour).x + width / 2}
           y={cornerOf(7 * 24).y + fontSize * 1.15}
           fontSize={fontSize}>
-          {String(hour).padStart(2, '0')}
+          {hourDigits(hour)}
         </ChartText>
       ))}
     </>

@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {HOURS_IN_WEEK, slotOf} from '../../../core/seoulTime';
@@ -13,6 +13,7 @@ import type {Area} from '../../lib/area';
 import {recordedText} from '../../lib/crowdWords';
 import {defineMessages} from '../../lib/defineMessages';
 import {slotText, weekdayName} from '../../lib/timeWords';
+import {BACK_TO_MAP} from '../../navigation/routes';
 import {ChartSection} from './ChartSection';
 import {ChartSurface} from './ChartSurface';
 import {levelRuns} from './levelRuns';
@@ -63,7 +64,7 @@ export function WeekSection({area, width}: {area: Area; width: number}) {
   function showOnMap() {
     mapViewActions.showSlot(slot);
     selectArea(area);
-    navigation.dispatch(StackActions.popTo('Home', {screen: 'Map'}));
+    navigation.dispatch(BACK_TO_MAP);
   }
 
   return (

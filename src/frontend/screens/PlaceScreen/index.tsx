@@ -1,8 +1,4 @@
-import {
-  StackActions,
-  useNavigation,
-  type RouteProp,
-} from '@react-navigation/native';
+import {useNavigation, type RouteProp} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -23,7 +19,7 @@ import {defineMessages} from '../../lib/defineMessages';
 import {nameOf, subtitleOf} from '../../lib/placeNames';
 import {sharedMessages} from '../../lib/sharedMessages';
 import {MARGIN, PAGE_WIDTH} from '../../lib/theme';
-import type {StackParams} from '../../navigation/routes';
+import {BACK_TO_MAP, type StackParams} from '../../navigation/routes';
 import {PopulationGrid} from './PopulationGrid';
 import {ReportCounts} from './ReportCounts';
 import {ReportSheet} from './ReportSheet';
@@ -56,8 +52,7 @@ export function PlaceScreen({route}: {route: RouteProp<StackParams, 'Place'>}) {
           text={intl.formatMessage(m.unknown)}
           action={{
             label: intl.formatMessage(sharedMessages.openMap),
-            onPress: () =>
-              navigation.dispatch(StackActions.popTo('Home', {screen: 'Map'})),
+            onPress: () => navigation.dispatch(BACK_TO_MAP),
           }}
         />
       )}

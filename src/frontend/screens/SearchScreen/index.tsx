@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {AwaitingAreas} from '../../components/AwaitingAreas';
@@ -12,6 +12,7 @@ import {useSelectArea} from '../../hooks/useSelectArea';
 import type {Area} from '../../lib/area';
 import {defineMessages} from '../../lib/defineMessages';
 import {nameOf, subtitleOf} from '../../lib/placeNames';
+import {BACK_TO_MAP} from '../../navigation/routes';
 import {matchingAreas} from './matchingAreas';
 
 const m = defineMessages({
@@ -36,7 +37,7 @@ export function SearchScreen() {
   function showOnMap(area: Area | undefined) {
     if (!area) return;
     selectArea(area);
-    navigation.dispatch(StackActions.popTo('Home', {screen: 'Map'}));
+    navigation.dispatch(BACK_TO_MAP);
   }
 
   return (

@@ -1,3 +1,4 @@
+import {freshLevel} from '../../../../core/freshness';
 import {isCalm, scoreOf, type Level} from '../../../../core/levels';
 import type {Slot} from '../../../../core/seoulTime';
 import {EMPTY_WEEK} from '../../../../core/typical';
@@ -36,12 +37,9 @@ export function placeBars(
   {readings, weekOf}: Pick<City, 'readings' | 'weekOf'>,
   areaId: string,
 ): Bars {
-  const reading = readings.get(areaId);
+  const level = freshLevel(readings.get(areaId));
   return {
-    live:
-      reading && !reading.stale
-        ? placeBar(reading.level, scoreOf(reading.level))
-        : null,
+    live: level ? placeBar(level, scoreOf(level)) : null,
     week: weekOf(areaId).map(
       typical => typical && placeBar(typical.level, typical.meanScore),
     ),
@@ -56,9 +54,7 @@ export function cityBars({
   const weeks = areas.map(({id}) => weekOf(id));
   const typicalAt = (slot: Slot) =>
     weeks.map(week => week[slot]?.level).filter(level => level !== undefined);
-  const live = areas
-    .map(({id}) => readings.get(id))
-    .flatMap(reading => (reading && !reading.stale ? reading.level : []));
+  const live = areas.flatMap(({id}) => freshLevel(readings.get(id)) ?? []);
   const week = EMPTY_WEEK.map((_, slot) => typicalAt(slot));
 
   const shareOf = (levels: Level[], level: Level) =>

@@ -1,4 +1,9 @@
-import {hourOf, weekdayOf, type Slot} from '../../../../core/seoulTime';
+import {
+  hourDigits,
+  hourOf,
+  weekdayOf,
+  type Slot,
+} from '../../../../core/seoulTime';
 import {clamp} from '../../../lib/clamp';
 import {estimateTextWidth, withoutCollisions} from '../../../lib/labelFitting';
 import {slotAtStop, STOPS} from './timeline';
@@ -21,9 +26,7 @@ export function trackLabels(
     if (hour === 0 && crossesMidnight)
       return {stop, text: words.weekday(weekdayOf(slot)), rank: 1};
     const rank = [12, 6, 3].findIndex(every => hour % every === 0);
-    return rank < 0
-      ? []
-      : {stop, text: String(hour).padStart(2, '0'), rank: 2 + rank};
+    return rank < 0 ? [] : {stop, text: hourDigits(hour), rank: 2 + rank};
   }).map(({stop, text, rank}) => {
     const width = estimateTextWidth(text, fontSize);
     const x = clamp(
