@@ -11,6 +11,25 @@ const forbidImports = (files, group, message) => ({
   rules: {'no-restricted-imports': ['error', {patterns: [{group, message}]}]},
 });
 
+// The app's folders, from the bottom up. Each imports only from its own row and those before it.
+const APP_LAYERS = [
+  ['lib'],
+  ['platform', 'wording'],
+  ['stores'],
+  ['services'],
+  ['hooks', 'contexts'],
+  ['components', 'background'],
+  ['screens', 'navigation'],
+];
+
+const importsOf = folders =>
+  folders.flatMap(name => [`**/${name}`, `**/${name}/**`]);
+const outOfReach = layer => [
+  '**/backend/**',
+  ...importsOf(APP_LAYERS.slice(layer + 1).flat()),
+];
+const layerOf = folder => APP_LAYERS.findIndex(row => row.includes(folder));
+
 export default defineConfig(
   globalIgnores(['**/dist', 'data', 'src/frontend/{android,ios,.expo}']),
   js.configs.recommended,
@@ -47,4 +66,25 @@ export default defineConfig(
   ),
   forbidImports(['src/backend/**'], ['**/frontend/**'], 'Share through core.'),
   forbidImports(['src/frontend/**'], ['**/backend/**'], 'Share through core.'),
+  APP_LAYERS.map((folders, layer) =>
+    forbidImports(
+      folders.map(name => `src/frontend/${name}/**`),
+      outOfReach(layer),
+      'Imports run one way: see docs/architecture.md.',
+    ),
+  ),
+  forbidImports(
+    ['src/frontend/hooks/api/**'],
+    [...outOfReach(layerOf('hooks')), '**/CityContext'],
+    'CityContext is built on these hooks.',
+  ),
+  forbidImports(
+    ['src/frontend/components/*.*'],
+    [
+      ...outOfReach(layerOf('components')),
+      '**/CityContext',
+      ...importsOf(['api', 'city']),
+    ],
+    'What reads the city’s data belongs in components/city.',
+  ),
 );

@@ -193,7 +193,7 @@ test.describe('in dark mode', () => {
 test.describe('on the official boundaries', () => {
   test.use({serverOptions: {areasFile: OFFICIAL_AREAS}});
 
-  test('field case 5: ten taps inside POI119 pick it and offer the areas around it', async ({
+  test('ten taps inside POI119 pick it and offer the areas around it', async ({
     app,
   }) => {
     const areas = Object.fromEntries(

@@ -91,7 +91,7 @@ test('sample readings are dropped when the server turns out to be live', async (
 test.describe('a feed that freezes', () => {
   test.use({serverOptions: {now: seoul('2027-01-08T14:37')}});
 
-  test('field case 1: faded colours, the delayed banner with the day, and no verdict', async ({
+  test('faded colours, the delayed banner with the day, and no verdict', async ({
     app,
     page,
     server,

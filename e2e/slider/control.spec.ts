@@ -6,7 +6,7 @@ const stopOf = async app =>
   Number(await app.slider.getAttribute('aria-valuenow'));
 
 for (const end of ['touchEnd', 'touchCancel']) {
-  test(`field case 13: a drifting drag that ends in ${end} changes only the hour`, async ({
+  test(`a drifting drag that ends in ${end} changes only the hour`, async ({
     app,
     page,
   }) => {

@@ -17,6 +17,50 @@ const usualAt = async (app, id, weekday, hour) =>
     row => row.weekday === weekday && row.hour === hour,
   ).level;
 
+async function expectStoredColours(app, page, stored, label) {
+  await app.openMap();
+  await page.getByRole('radio', {name: 'Friday'}).tap();
+  await app.tapStop(20);
+  await expect(app.badge).toContainText('Typical · Fri 19:00');
+  await expect(app.badge).toContainText(label);
+  await expect(app.chip).toBeHidden();
+  expect(Object.keys(stored(5, 19))).toHaveLength(121);
+  expect(await app.levels()).toEqual(stored(5, 19));
+
+  for (const [day, name] of [
+    'Sun',
+    'Mon',
+    'Tues',
+    'Wednes',
+    'Thurs',
+    'Fri',
+    'Satur',
+  ].entries()) {
+    await page.getByRole('radio', {name: `${name}day`}).click();
+    await app.slider.press('Home');
+    for (let hour = 0; hour < 24; hour++) {
+      await page.keyboard.press('ArrowRight');
+      expect(await app.levels()).toEqual(stored(day, hour));
+    }
+  }
+}
+
+test('acceptance 2 on the sample: every hour of the week has the stored colours', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  const areas = await app.get('/neighborhoods');
+  const rows = (
+    await Promise.all(
+      areas.map(({id}) => app.get(`/patterns?neighborhoodId=${id}`)),
+    )
+  ).flat();
+  const stored = (day, hour) =>
+    levelsOf(rows.filter(row => row.weekday === day && row.hour === hour));
+  await expectStoredColours(app, page, stored, 'Sample data');
+});
+
 test.describe('on the recording', () => {
   test.use({
     serverOptions: {
@@ -44,38 +88,14 @@ test.describe('on the recording', () => {
           .map(row => [row[0], row[4] || 'none']),
       );
 
-    await app.openMap();
-    await page.getByRole('radio', {name: 'Friday'}).tap();
-    await app.tapStop(20);
-    await expect(app.badge).toContainText('Typical · Fri 19:00');
-    await expect(app.badge).toContainText('Replay of recorded data');
-    await expect(app.chip).toBeHidden();
-    expect(Object.keys(stored(5, 19))).toHaveLength(121);
-    expect(await app.levels()).toEqual(stored(5, 19));
-
-    for (const [day, name] of [
-      'Sun',
-      'Mon',
-      'Tues',
-      'Wednes',
-      'Thurs',
-      'Fri',
-      'Satur',
-    ].entries()) {
-      await page.getByRole('radio', {name: `${name}day`}).click();
-      await app.slider.press('Home');
-      for (let hour = 0; hour < 24; hour++) {
-        await page.keyboard.press('ArrowRight');
-        expect(await app.levels()).toEqual(stored(day, hour));
-      }
-    }
+    await expectStoredColours(app, page, stored, 'Replay of recorded data');
   });
 });
 
 test.describe('with little history', () => {
   test.use({serverOptions: {history: 'none'}});
 
-  test('field case 9: recorded hours are drawn where they belong, and the rest say so', async ({
+  test('recorded hours are drawn where they belong, and the rest say so', async ({
     app,
     page,
     server,
@@ -122,9 +142,7 @@ test.describe('with little history', () => {
   });
 });
 
-test('field case 10: scrubbing away and back restores the live map', async ({
-  app,
-}) => {
+test('scrubbing away and back restores the live map', async ({app}) => {
   await app.openMap();
   const live = levelsOf(await app.get('/snapshots'));
   await app.drag(await app.stopPoint(0), {dx: 150});
@@ -137,7 +155,7 @@ test('field case 10: scrubbing away and back restores the live map', async ({
   expect(await app.levels()).toEqual(live);
 });
 
-test('field case 11: after a key step the card, the strip and the map agree, and the verdict is still about now', async ({
+test('after a key step the card, the strip and the map agree, and the verdict is still about now', async ({
   app,
   page,
 }) => {
@@ -165,7 +183,7 @@ test('field case 11: after a key step the card, the strip and the map agree, and
   ).toEqual(Array(5).fill('quiet'));
 });
 
-test('field case 12: the chosen hour stays, with no haptic, as polls land and hours turn', async ({
+test('the chosen hour stays, with no haptic, as polls land and hours turn', async ({
   app,
   page,
 }) => {

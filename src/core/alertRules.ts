@@ -4,14 +4,14 @@ import {
   DAY,
   HOUR,
   hourOf,
-  inSeoul,
   MINUTE,
   seoulClock,
-  slotAfter,
   slotAt,
+  startOfSeoulDay,
   type Slot,
 } from './seoulTime';
 import type {TypicalWeek} from './typical';
+import {verdictFor} from './verdict';
 import type {PushMessage} from './wire/device';
 
 export const QUIET_ALERT_INTERVAL = 3 * HOUR;
@@ -21,10 +21,6 @@ const ALERT_LIFETIME = 30 * MINUTE;
 const BRIEFING_LIFETIME = 2 * HOUR;
 /** No limit looks further back than this. */
 export const LIMITS_REACH = DAY + HOUR;
-
-export function startOfSeoulDay(time: number): number {
-  return inSeoul(time).startOf('day').toMillis();
-}
 
 export function isQuietHours(time: number): boolean {
   const hour = hourOf(slotAt(time));
@@ -75,10 +71,11 @@ export function earlyWarningFor(
   week: TypicalWeek,
   now: number,
 ): {slot: Slot; level: Level} | null {
-  if (reading.stale || !isCalm(reading.level) || isQuietHours(now)) return null;
-  const slot = slotAfter(slotAt(now), 1);
-  const usual = week[slot];
-  return usual && !isCalm(usual.level) ? {slot, level: usual.level} : null;
+  if (isQuietHours(now)) return null;
+  const verdict = verdictFor(reading, week, now);
+  return verdict.kind === 'busyFrom'
+    ? {slot: verdict.slot, level: verdict.usual}
+    : null;
 }
 
 /** Each briefing time that fell in the last hour, as its HH:mm and its instant. */

@@ -41,7 +41,9 @@ export function currentReadings(
 }
 
 /** A stale reading cannot stand for now, so it has no level here. */
-export function freshLevel(reading: Reading | undefined): Level | undefined {
+export function freshLevel(
+  reading: {level: Level; stale?: boolean} | undefined,
+): Level | undefined {
   return reading?.stale ? undefined : reading?.level;
 }
 

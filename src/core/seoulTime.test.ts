@@ -15,7 +15,7 @@ const minute = fc
   .integer({min: 28_000_000, max: 35_000_000})
   .map(minutes => minutes * 60_000);
 
-test('field case 7: 10:00 UTC on 8 January 2027 is Friday 19:00', () => {
+test('10:00 UTC on 8 January 2027 is Friday 19:00', () => {
   expect(slotAt(Date.parse('2027-01-08T10:00Z'))).toBe(slotOf(5, 19));
 });
 

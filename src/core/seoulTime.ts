@@ -37,6 +37,10 @@ export function hourOf(slot: Slot): number {
   return slot % 24;
 }
 
+export function startOfSeoulDay(time: number): number {
+  return inSeoul(time).startOf('day').toMillis();
+}
+
 /** YYYY-MM-DD */
 export function seoulDate(time: number): string {
   return inSeoul(time).toFormat('yyyy-MM-dd');

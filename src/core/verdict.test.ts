@@ -22,7 +22,7 @@ function verdictOf(level, nextHours, now = NOW) {
 
 test.each([
   ['quiet', ['normal', 'crowded'], {kind: 'good'}],
-  ['normal', ['busy'], {kind: 'busyFrom', slot: slotOf(5, 16)}],
+  ['normal', ['busy'], {kind: 'busyFrom', usual: 'busy', slot: slotOf(5, 16)}],
   ['quiet', [null, 'quiet'], {kind: 'unknownLater', level: 'quiet'}],
   [
     'crowded',

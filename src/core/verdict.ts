@@ -9,7 +9,7 @@ export type Verdict =
   | {kind: 'good'}
   | {kind: 'quieterLater'; slot: Slot}
   | {kind: 'busyForAWhile'}
-  | {kind: 'busyFrom'; slot: Slot}
+  | {kind: 'busyFrom'; slot: Slot; usual: Level}
   | {kind: 'unknownLater'; level: Level}
   | {kind: 'lastSeen'; level: Level; observedAt: number}
   | {kind: 'noData'};
@@ -38,5 +38,5 @@ export function verdictFor(
   if (!isCalm(level)) return {kind: 'busyForAWhile'};
   return isCalm(next.level)
     ? {kind: 'good'}
-    : {kind: 'busyFrom', slot: nextSlot};
+    : {kind: 'busyFrom', slot: nextSlot, usual: next.level};
 }

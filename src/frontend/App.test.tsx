@@ -7,9 +7,9 @@ import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import {COURSE} from '../../e2e/support/storedData';
 import * as weekend from '../core/weekend';
-import {courseActions} from './hooks/stored/courses';
-import {reportActions, useReports} from './hooks/stored/reports';
-import {useStars} from './hooks/stored/stars';
+import {courseActions} from './stores/courses';
+import {reportActions, useReports} from './stores/reports';
+import {useStars} from './stores/stars';
 import {
   freshPhone,
   launchApp,
@@ -33,7 +33,7 @@ beforeEach(() => {
   server = standInServer();
 });
 
-test('field case 17: with reachability unknown there is no banner, and the queued report is sent', async () => {
+test('with reachability unknown there is no banner, and the queued report is sent', async () => {
   const id = reportActions.queue('POI001', 'busy', NOW);
   tellConnection({
     type: 'none',

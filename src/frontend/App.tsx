@@ -1,18 +1,18 @@
 import {ToastHost} from './components/ToastHost';
-import {AppProviders} from './contexts/AppProviders';
+import {Surroundings} from './contexts/Surroundings';
 import {useReportOutcomes} from './hooks/useReporting';
 import {useServerSync} from './hooks/useServerSync';
-import {AppNavigator} from './navigation/AppNavigator';
+import {PageStack} from './navigation/PageStack';
 import {appServices, type Services} from './services';
 import {useHomeScreenUpdates} from './background/useHomeScreenUpdates';
 
 export function App({services = appServices}: {services?: Services}) {
   return (
-    <AppProviders services={services}>
-      <AppNavigator />
+    <Surroundings services={services}>
+      <PageStack />
       <ToastHost />
       <Upkeep />
-    </AppProviders>
+    </Surroundings>
   );
 }
 

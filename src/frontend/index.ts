@@ -1,4 +1,4 @@
-import './lib/intlPolyfills';
+import './platform/intlPolyfills';
 import {registerRootComponent} from 'expo';
 import {App} from './App';
 import {defineBackgroundTasks} from './background/tasks';

@@ -4,10 +4,9 @@ import {
   isQuietAlertDue,
   QUIET_ALERT_INTERVAL,
   quietestHourLeft,
-  startOfSeoulDay,
 } from '../../core/alertRules';
 import {currentReadings} from '../../core/freshness';
-import {hourOf} from '../../core/seoulTime';
+import {hourOf, startOfSeoulDay} from '../../core/seoulTime';
 import type {Language, PushMessage} from '../../core/wire/device';
 import type {Context} from '../context';
 import type {LiveCrowds} from '../crowds/liveCrowds';

@@ -1,7 +1,7 @@
 import type {Reading} from '../../core/freshness';
 import type {Level} from '../../core/levels';
 import {hourLabel, inSeoul, seoulClock, seoulDate} from '../../core/seoulTime';
-import type {Neighborhood} from '../../core/wire/crowds';
+import type {Neighborhood} from '../../core/wire/areas';
 import type {Language} from '../../core/wire/device';
 import type {Source} from '../../core/wire/status';
 import {CITY_WORDS} from '../providers/fields';

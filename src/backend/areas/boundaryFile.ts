@@ -9,7 +9,7 @@ import {
   type Ring,
   type Shape,
 } from '../../core/geometry';
-import {NeighborhoodSchema} from '../../core/wire/crowds';
+import {NeighborhoodSchema} from '../../core/wire/areas';
 import {OperatorError, reasonOf} from '../errors';
 import {AREA_CODE} from './areaCode';
 

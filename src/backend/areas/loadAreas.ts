@@ -9,7 +9,7 @@ import {
   type LatLng,
   type Shape,
 } from '../../core/geometry';
-import type {Neighborhood} from '../../core/wire/crowds';
+import type {Neighborhood} from '../../core/wire/areas';
 import {OperatorError} from '../errors';
 import type {Settings} from '../settings';
 import {

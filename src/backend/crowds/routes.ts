@@ -1,6 +1,6 @@
 import {packWeek} from '../../core/typical';
 import type {CityWeek} from '../../core/wire/crowds';
-import {API} from '../http/api';
+import {API} from '../../core/wire/api';
 import {preparedPer} from '../http/preparedReply';
 import {unknownArea} from '../http/refusal';
 import type {Router} from '../http/router';

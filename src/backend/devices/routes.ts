@@ -1,6 +1,6 @@
 import {messagesOf} from '../alerts/outbox';
 import {isKnownArea} from '../areas/knownArea';
-import {API} from '../http/api';
+import {API} from '../../core/wire/api';
 import {Refusal, unknownArea} from '../http/refusal';
 import type {Router} from '../http/router';
 import type {Services} from '../services';

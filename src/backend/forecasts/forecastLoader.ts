@@ -1,6 +1,5 @@
-import {startOfSeoulDay} from '../../core/alertRules';
 import {REGIONS} from '../../core/regions';
-import {HOUR} from '../../core/seoulTime';
+import {HOUR, startOfSeoulDay} from '../../core/seoulTime';
 import type {Context} from '../context';
 import {reasonOf} from '../errors';
 import {appliesToEveryCall, type Provider} from '../providers/request';

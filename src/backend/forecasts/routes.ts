@@ -1,6 +1,6 @@
 import {REGIONS} from '../../core/regions';
 import {seoulDate} from '../../core/seoulTime';
-import {API} from '../http/api';
+import {API} from '../../core/wire/api';
 import {PreparedReply, preparedPer} from '../http/preparedReply';
 import type {Router} from '../http/router';
 import type {Services} from '../services';

@@ -1,5 +1,6 @@
 import {desc, gt, lt} from 'drizzle-orm';
-import type {GridCell, Neighborhood} from '../../core/wire/crowds';
+import type {Neighborhood} from '../../core/wire/areas';
+import type {GridCell} from '../../core/wire/crowds';
 import type {Context} from '../context';
 import {gridDays} from '../db/schema';
 import {reasonOf} from '../errors';

@@ -1,4 +1,4 @@
-import {API} from '../http/api';
+import {API} from '../../core/wire/api';
 import {preparedPer} from '../http/preparedReply';
 import {Refusal, unknownArea} from '../http/refusal';
 import type {Router} from '../http/router';

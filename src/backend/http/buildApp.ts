@@ -8,7 +8,7 @@ import {placeRoutes} from '../places/routes';
 import {reportRoutes} from '../reports/routes';
 import type {Services} from '../services';
 import {statusRoutes} from '../status/routes';
-import {MAX_BODY_BYTES} from './api';
+import {MAX_BODY_BYTES} from '../../core/wire/operation';
 import {Refusal} from './refusal';
 import {createRouter} from './router';
 import {webApp} from './webApp';

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import {version} from '../../../package.json';
 import {DEVICE_HEADER} from '../../core/wire/device';
 import {UuidSchema} from '../../core/wire/fields';
-import {API, MAX_BODY_BYTES, type Operation} from './api';
+import {API} from '../../core/wire/api';
+import {MAX_BODY_BYTES, type Operation} from '../../core/wire/operation';
 
 function schemaOf(schema: v.GenericSchema) {
   // JSON Schema cannot express a custom check, and its `time` needs seconds.

@@ -8,7 +8,7 @@ import {unpackWeek} from '../../core/typical';
 import {getJson, seoul} from '../testing/client';
 import {startTestServer} from '../testing/startTestServer';
 import {makeTempDir} from '../testing/throwawayDatabase';
-import {API} from './api';
+import {API} from '../../core/wire/api';
 
 const SCRIPT = `/static/index-${'0f'.repeat(16)}.js`;
 let server, webRoot;

@@ -2,17 +2,12 @@ import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import * as v from 'valibot';
 import {DEVICE_HEADER} from '../../core/wire/device';
 import {UuidSchema} from '../../core/wire/fields';
-import type {Operation} from './api';
+import type {Operation, PartOf} from '../../core/wire/operation';
 import type {PreparedReply} from './preparedReply';
 import {createRateLimits} from './rateLimits';
 import {Refusal} from './refusal';
 
-type Part<Op, Key extends string> =
-  Op extends Record<Key, infer Schema extends v.GenericSchema>
-    ? v.InferOutput<Schema>
-    : void;
-
-type Input<Op> = {query: Part<Op, 'query'>; body: Part<Op, 'body'>};
+type Input<Op> = {query: PartOf<Op, 'query'>; body: PartOf<Op, 'body'>};
 
 function check(schema: v.GenericSchema | undefined, input: unknown) {
   if (!schema) return undefined;
@@ -46,7 +41,7 @@ function deviceIdOf(request: FastifyRequest): string {
 
 export type Router = Awaited<ReturnType<typeof createRouter>>;
 
-/** Serves the operations of api.ts; handlers get input that has been checked. */
+/** Serves the operations of core/wire/api.ts; handlers get input that has been checked. */
 export async function createRouter(app: FastifyInstance) {
   const {limitAddress, limitDevice} = await createRateLimits(app, deviceIdOf);
   const keepPrivate = async (_: FastifyRequest, reply: FastifyReply) => {
@@ -76,7 +71,7 @@ export async function createRouter(app: FastifyInstance) {
       handle: (
         deviceId: string,
         input: Input<Op>,
-      ) => Promise<Part<Op, 'reply'>>,
+      ) => Promise<PartOf<Op, 'reply'>>,
     ) {
       app.route({
         method: operation.method,

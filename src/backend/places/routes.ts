@@ -1,4 +1,4 @@
-import {API} from '../http/api';
+import {API} from '../../core/wire/api';
 import {PreparedReply} from '../http/preparedReply';
 import type {Router} from '../http/router';
 import type {Services} from '../services';

@@ -1,5 +1,5 @@
 import type {Status} from '../../core/wire/status';
-import {API} from '../http/api';
+import {API} from '../../core/wire/api';
 import {preparedPer} from '../http/preparedReply';
 import type {Router} from '../http/router';
 import type {Services} from '../services';

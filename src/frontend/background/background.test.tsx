@@ -1,4 +1,5 @@
 import {ExtensionStorage} from '@bacons/apple-targets';
+import {act, screen} from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
@@ -8,15 +9,18 @@ import {
   requestWidgetUpdate,
 } from 'react-native-android-widget';
 import {buildWidgetTree} from 'react-native-android-widget/src/api/build-widget-tree';
-import {DAY} from '../../core/seoulTime';
-import {useStars} from '../hooks/stored/stars';
-import {intlFor} from '../lib/intl';
+import {DAY, MINUTE} from '../../core/seoulTime';
+import {useStars} from '../stores/stars';
+import {intlFor} from '../wording/intl';
 import {
   freshPhone,
+  hidden,
   launchApp,
   phoneServices,
   press,
+  settle,
   starOf,
+  stepSlider,
   tapGoogleMap,
 } from '../testing/launchApp';
 import {AREAS, NOW, SNAPSHOTS, standInServer} from '../testing/standInServer';
@@ -125,6 +129,23 @@ test('the widget keeps itself current: by its own update on Android, by its time
   }
 });
 
+test('when the background task is first to hear that the server went live, the open app drops the sample too', async () => {
+  useStars.setState({stars: [starOf('POI001')]});
+  server.replies['/status'].source = 'sample';
+  const services = phoneServices();
+  await launchApp({services});
+  stepSlider();
+  expect(screen.queryByTestId('hatching-POI001', hidden)).toBeNull();
+
+  server.replies['/status'].source = 'live';
+  server.replies['/patterns'] = {recordingSince: null, areas: {}};
+  defineBackgroundTasks(services);
+  await act(TaskManager.defineTask.mock.lastCall[1]);
+  await settle(6 * MINUTE);
+  expect(screen.queryByText('Sample data')).toBeNull();
+  expect(screen.getAllByTestId('hatching-POI001', hidden)).not.toEqual([]);
+});
+
 describe('what a widget lists', () => {
   const inputs = {
     intl: intlFor('en'),
@@ -152,7 +173,7 @@ describe('what a widget lists', () => {
     expect(note).toMatch(/^샘플 데이터 · /);
   });
 
-  test('field case 15: has the day beside the time, whether or not it is drawn again by Sunday', () => {
+  test('has the day beside the time, whether or not it is drawn again by Sunday', () => {
     expect(widgetContent(inputs, NOW).note).toBe('Updated Fri 8 Jan 18:25');
     expect(widgetContent(inputs, NOW + 2 * DAY)).toMatchObject({
       note: 'Updated Fri 8 Jan 18:25',

@@ -2,6 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import {Platform} from 'react-native';
 import {registerWidgetTaskHandler} from 'react-native-android-widget';
+import {logFailure} from '../platform/failureLog';
 import type {Services} from '../services';
 import {androidWidget} from './AndroidWidget';
 import {drawWidgets} from './drawWidgets';
@@ -13,12 +14,16 @@ const TASK = 'refresh';
 const INTERVAL_MINUTES = 15;
 
 /** Must run as the bundle loads: the system starts these with no screen. */
-export function defineBackgroundTasks({api, push, sync, clock}: Services) {
+export function defineBackgroundTasks({replies, push, sync, clock}: Services) {
   TaskManager.defineTask(TASK, async () => {
     const results = await Promise.allSettled([
       sync().then(() => push.collect()),
-      freshWidgetInputs(api).then(inputs => drawWidgets(inputs, clock())),
+      freshWidgetInputs(replies).then(inputs => drawWidgets(inputs, clock())),
     ]);
+    for (const result of results) {
+      if (result.status === 'rejected')
+        logFailure('The background task', result.reason);
+    }
     const {Success, Failed} = BackgroundTask.BackgroundTaskResult;
     return results.every(({status}) => status === 'fulfilled')
       ? Success
@@ -29,9 +34,11 @@ export function defineBackgroundTasks({api, push, sync, clock}: Services) {
   registerWidgetTaskHandler(async ({widgetAction, renderWidget}) => {
     if (widgetAction === 'WIDGET_DELETED' || widgetAction === 'WIDGET_CLICK')
       return;
-    renderWidget(androidWidget(widgetContent(storedWidgetInputs(), clock())));
     renderWidget(
-      androidWidget(widgetContent(await freshWidgetInputs(api), clock())),
+      androidWidget(widgetContent(storedWidgetInputs(replies), clock())),
+    );
+    renderWidget(
+      androidWidget(widgetContent(await freshWidgetInputs(replies), clock())),
     );
   });
 }

@@ -3,7 +3,8 @@ import {useIntl} from 'react-intl';
 import {useCity} from '../contexts/CityContext';
 import {useServices} from '../contexts/ServicesContext';
 import {useSnapshots} from '../hooks/api/crowds';
-import {useStars} from '../hooks/stored/stars';
+import {logFailureOf} from '../platform/failureLog';
+import {useStars} from '../stores/stars';
 import {drawWidgets} from './drawWidgets';
 import {scheduleBackgroundTask} from './tasks';
 
@@ -16,11 +17,17 @@ export function useHomeScreenUpdates() {
   const stars = useStars(state => state.stars);
 
   // The app works without either, as it must where the user has restricted them.
-  useEffect(() => void scheduleBackgroundTask().catch(() => {}), []);
+  useEffect(
+    () =>
+      void scheduleBackgroundTask().catch(
+        logFailureOf('Scheduling the background task'),
+      ),
+    [],
+  );
   useEffect(() => {
     drawWidgets(
       {intl, stars, neighborhoods: areas, snapshots: snapshots ?? [], source},
       clock(),
-    ).catch(() => {});
+    ).catch(logFailureOf('Drawing the widgets'));
   }, [intl, stars, areas, snapshots, source, clock]);
 }

@@ -1,16 +1,17 @@
 import type {IntlShape} from 'react-intl';
 import {currentReadings, feedAge} from '../../core/freshness';
 import {seoulClock, seoulDate} from '../../core/seoulTime';
-import type {LiveSnapshot, Neighborhood} from '../../core/wire/crowds';
+import type {Neighborhood} from '../../core/wire/areas';
+import type {LiveSnapshot} from '../../core/wire/crowds';
 import type {Star} from '../../core/wire/device';
 import type {Source} from '../../core/wire/status';
-import {levelWord, sourceText} from '../lib/crowdWords';
-import {defineMessages} from '../lib/defineMessages';
-import {placeLink} from '../lib/links';
-import {nameOf} from '../lib/placeNames';
-import {sharedMessages} from '../lib/sharedMessages';
+import {levelWord, sourceText} from '../wording/crowdWords';
+import {defineMessages} from '../wording/defineMessages';
+import {placeLink} from '../platform/links';
+import {nameOf} from '../wording/placeNames';
+import {sharedMessages} from '../wording/sharedMessages';
 import {LEVEL_SWATCHES} from '../lib/theme';
-import {dateText} from '../lib/timeWords';
+import {dateText} from '../wording/timeWords';
 
 const m = defineMessages({
   empty: {id: 'widget.empty', defaultMessage: 'Add stars in the app'},

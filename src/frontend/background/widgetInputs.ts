@@ -1,32 +1,35 @@
-import {useStars} from '../hooks/stored/stars';
-import {currentIntl} from '../lib/intl';
-import type {ApiClient} from '../services/apiClient';
-import {fetchStatus} from '../services/fetchStatus';
-import {cachedReply, fetchAndCache} from '../services/replyCache';
+import type {Replies} from '../services/replies';
 import {NEIGHBORHOODS, SNAPSHOTS, STATUS} from '../services/resources';
+import {currentIntl} from '../stores/settings';
+import {useStars} from '../stores/stars';
 import type {WidgetInputs} from './widgetContent';
 
-export function storedWidgetInputs(): WidgetInputs {
+export function storedWidgetInputs({held}: Replies): WidgetInputs {
   return {
     intl: currentIntl(),
     stars: useStars.getState().stars,
-    neighborhoods: cachedReply(NEIGHBORHOODS)?.data ?? [],
-    snapshots: cachedReply(SNAPSHOTS)?.data ?? [],
-    source: cachedReply(STATUS)?.data.source,
+    neighborhoods: held(NEIGHBORHOODS) ?? [],
+    snapshots: held(SNAPSHOTS) ?? [],
+    source: held(STATUS)?.source,
   };
 }
 
 /** Offline, these are the stored ones, and the widget shows their age. */
-export async function freshWidgetInputs(api: ApiClient): Promise<WidgetInputs> {
+export async function freshWidgetInputs(
+  replies: Replies,
+): Promise<WidgetInputs> {
   if (useStars.getState().stars.length > 0) {
-    await fetchStatus(api)
-      .then(() =>
-        Promise.all([
-          fetchAndCache(api, SNAPSHOTS),
-          fetchAndCache(api, NEIGHBORHOODS),
-        ]),
-      )
-      .catch(() => {});
+    // The source comes first, so that no reading is shown under another's label.
+    await Promise.allSettled([
+      replies
+        .refresh(STATUS)
+        .then(() =>
+          Promise.all([
+            replies.refresh(SNAPSHOTS),
+            replies.refresh(NEIGHBORHOODS),
+          ]),
+        ),
+    ]);
   }
-  return storedWidgetInputs();
+  return storedWidgetInputs(replies);
 }

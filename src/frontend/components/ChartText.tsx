@@ -1,6 +1,6 @@
 import {Text as SvgText, type TextProps} from 'react-native-svg';
 import {useTheme} from '../contexts/ThemeContext';
-import {FONTS} from '../lib/fonts';
+import {FONTS} from '../platform/fonts';
 
 type Props = TextProps & {fontSize: number; strong?: boolean};
 

@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {sharedMessages} from '../lib/sharedMessages';
+import {sharedMessages} from '../wording/sharedMessages';
 import {Button} from './Button';
 import {ModalSheet} from './ModalSheet';
 import {Text} from './Text';

@@ -7,7 +7,7 @@ import {createStore, useStore, type StoreApi} from 'zustand';
 import {useTheme} from '../contexts/ThemeContext';
 import {useBackPress} from '../hooks/useBackPress';
 import {useFocusOnOpen} from '../hooks/useFocusOnOpen';
-import {sharedMessages} from '../lib/sharedMessages';
+import {sharedMessages} from '../wording/sharedMessages';
 import {MARGIN, PAGE_WIDTH} from '../lib/theme';
 import {IconButton} from './IconButton';
 import {SheetGround} from './SheetGround';

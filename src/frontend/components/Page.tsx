@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../contexts/ThemeContext';
-import {sharedMessages} from '../lib/sharedMessages';
+import {sharedMessages} from '../wording/sharedMessages';
 import {MARGIN, PAGE_WIDTH, TARGET} from '../lib/theme';
 import {IconButton} from './IconButton';
 import {Heading} from './Text';

@@ -1,7 +1,4 @@
-import {useIntl} from 'react-intl';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useTheme} from '../contexts/ThemeContext';
-import {sharedMessages} from '../lib/sharedMessages';
+import {StyleSheet, View} from 'react-native';
 import {MARGIN} from '../lib/theme';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
@@ -20,38 +17,6 @@ export function PageMessage({icon, text, action}: Props) {
       <Icon name={icon} tone="muted" size={36} />
       <Text style={styles.text}>{text}</Text>
       {action && <Button {...action} />}
-    </View>
-  );
-}
-
-/** What stands in the place of data that has not come. */
-export function Awaiting({
-  failed,
-  onRetry,
-}: {
-  failed: boolean;
-  onRetry: () => void;
-}) {
-  const intl = useIntl();
-  const {colors} = useTheme();
-  if (failed) {
-    return (
-      <PageMessage
-        icon="cloud-offline-outline"
-        text={intl.formatMessage(sharedMessages.unreachable)}
-        action={{
-          label: intl.formatMessage(sharedMessages.retry),
-          onPress: onRetry,
-        }}
-      />
-    );
-  }
-  return (
-    <View style={styles.message}>
-      <ActivityIndicator
-        color={colors.accent}
-        aria-label={intl.formatMessage(sharedMessages.loading)}
-      />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import {DateTime} from 'luxon';
 import {useIntl} from 'react-intl';
 import {Platform} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
-import {dateText} from '../lib/timeWords';
+import {dateText} from '../wording/timeWords';
 import {Button} from './Button';
 import type {PickerFieldProps} from './PickerField.types';
 

@@ -1,6 +1,6 @@
 import {Text as NativeText, type TextProps} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
-import {FONTS} from '../lib/fonts';
+import {FONTS} from '../platform/fonts';
 import {MAX_TEXT_SCALE, type Colors} from '../lib/theme';
 
 export const TEXT_VARIANTS = {

@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../contexts/ThemeContext';
-import {hideToast, useToast} from '../hooks/useToast';
+import {hideToast, useToast} from '../stores/toast';
 import {FLOATING_SHADOW, MARGIN} from '../lib/theme';
 import {Text} from './Text';
 

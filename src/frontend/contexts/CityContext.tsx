@@ -3,8 +3,12 @@ import {currentReadings, type Reading} from '../../core/freshness';
 import {slotAt, type Slot} from '../../core/seoulTime';
 import {EMPTY_WEEK, unpackWeek, type TypicalWeek} from '../../core/typical';
 import type {Source} from '../../core/wire/status';
-import {useCityWeek, useNeighborhoods, useSnapshots} from '../hooks/api/crowds';
-import {useStatus} from '../hooks/api/status';
+import {
+  useCityWeek,
+  useNeighborhoods,
+  useSnapshots,
+  useStatus,
+} from '../hooks/api/crowds';
 import {useMinuteClock} from '../hooks/useMinuteClock';
 import {toAreas, type Area} from '../lib/area';
 
@@ -25,7 +29,7 @@ const CityContext = createContext<City | null>(null);
 
 export function useCity(): City {
   const city = use(CityContext);
-  if (!city) throw new Error('useCity needs AppProviders');
+  if (!city) throw new Error('useCity needs Surroundings');
   return city;
 }
 

@@ -2,8 +2,8 @@ import {useLocales} from 'expo-localization';
 import {useEffect, type ReactNode} from 'react';
 import {RawIntlProvider} from 'react-intl';
 import {Platform} from 'react-native';
-import {useSettings} from '../hooks/stored/settings';
-import {chooseLanguage, intlFor} from '../lib/intl';
+import {useSettings} from '../stores/settings';
+import {chooseLanguage, intlFor} from '../wording/intl';
 
 export function LanguageProvider({children}: {children: ReactNode}) {
   const choice = useSettings(settings => settings.language);

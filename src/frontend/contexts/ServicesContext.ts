@@ -5,6 +5,6 @@ export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
   const services = use(ServicesContext);
-  if (!services) throw new Error('useServices needs AppProviders');
+  if (!services) throw new Error('useServices needs Surroundings');
   return services;
 }

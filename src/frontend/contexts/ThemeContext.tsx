@@ -1,7 +1,7 @@
 import {createContext, use, useMemo, type ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
-import {useSettings} from '../hooks/stored/settings';
-import {useSystemTextScale} from '../lib/fonts';
+import {useSettings} from '../stores/settings';
+import {useSystemTextScale} from '../platform/systemTextScale';
 import {MAX_TEXT_SCALE, PALETTES} from '../lib/theme';
 
 const ThemeContext = createContext({

@@ -1,9 +1,9 @@
 import {useIntl} from 'react-intl';
 import {useCity} from '../contexts/CityContext';
-import {defineMessages} from '../lib/defineMessages';
-import {sharedMessages} from '../lib/sharedMessages';
-import {momentText} from '../lib/timeWords';
-import {useFeed} from './api/useFeed';
+import {defineMessages} from '../wording/defineMessages';
+import {sharedMessages} from '../wording/sharedMessages';
+import {momentText} from '../wording/timeWords';
+import {useFeed} from './useFeed';
 
 const m = defineMessages({
   offline: {id: 'feed.offline', defaultMessage: 'Offline — data from {time}'},

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useIntl} from 'react-intl';
 import {useServices} from '../contexts/ServicesContext';
-import {defineMessages} from '../lib/defineMessages';
+import {defineMessages} from '../wording/defineMessages';
 
 const m = defineMessages({
   allow: {id: 'push.allow', defaultMessage: 'Allow notifications'},

@@ -2,10 +2,10 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import type {Level} from '../../core/levels';
 import {useServices} from '../contexts/ServicesContext';
-import {defineMessages} from '../lib/defineMessages';
-import {reportCountsPath} from './api/reports';
-import {reportActions, useReports, type Report} from './stored/reports';
-import {showToast} from './useToast';
+import {defineMessages} from '../wording/defineMessages';
+import {reportCountsOf} from '../services/resources';
+import {reportActions, useReports, type Report} from '../stores/reports';
+import {showToast} from '../stores/toast';
 
 const m = defineMessages({
   sent: {id: 'report.sent', defaultMessage: 'Report sent. Thank you!'},
@@ -52,7 +52,7 @@ export function useReportOutcomes() {
           if (status === 'queued' || !isQueued(before.reports, id)) continue;
           showToast(tooSoon ? m.tooSoon : m[status]);
           void queryClient.invalidateQueries({
-            queryKey: [reportCountsPath(neighborhoodId)],
+            queryKey: [reportCountsOf(neighborhoodId).path],
           });
         }
       }),

@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {areasContaining} from '../../core/hitTest';
 import {useCity} from '../contexts/CityContext';
 import type {Area} from '../lib/area';
-import {mapViewActions} from './useMapView';
+import {mapViewActions} from '../stores/mapView';
 
 /** Selects an area that was picked by name, as a tap on its middle would. */
 export function useSelectArea() {

@@ -6,8 +6,9 @@ import {
 import {useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {useServices} from '../contexts/ServicesContext';
+import {logFailureOf} from '../platform/failureLog';
 import {SNAPSHOTS} from '../services/resources';
-import {useStars} from './stored/stars';
+import {useStars} from '../stores/stars';
 
 const SYNC_INTERVAL = 60_000;
 
@@ -22,7 +23,7 @@ export function useServerSync() {
       // A failure is tried again at the next of these events.
       sync()
         .then(() => push.collect())
-        .catch(() => {});
+        .catch(logFailureOf('Collecting alerts'));
     };
     exchange();
     const timer = setInterval(exchange, SYNC_INTERVAL);

@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 import {verdictFor} from '../../core/verdict';
 import {useCity} from '../contexts/CityContext';
-import {verdictText} from '../lib/crowdWords';
+import {verdictText} from '../wording/crowdWords';
 
 /** Always about now, wherever the slider is. */
 export function useVerdict(areaId: string) {

@@ -1,5 +1,5 @@
 import {boundsOf, type Bounds} from '../../core/geometry';
-import type {Neighborhood} from '../../core/wire/crowds';
+import type {Neighborhood} from '../../core/wire/areas';
 
 export type Area = Neighborhood & {bounds: Bounds};
 

@@ -30,7 +30,7 @@ function cielab(rgb) {
 test.each([
   ['in greyscale', rgb => rgb.map(() => luminance(rgb))],
   ['with deuteranopia', rgb => DEUTERANOPIA.map(row => dot(row, rgb))],
-])('field case 14: the levels are distinct and in order %s', (_, seen) => {
+])('the levels are distinct and in order %s', (_, seen) => {
   const [first, ...rest] = LEVELS.map(level =>
     cielab(seen(linear(LEVEL_SWATCHES[level].fill))),
   );

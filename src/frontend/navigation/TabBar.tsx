@@ -5,7 +5,7 @@ import {Icon} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {useTheme} from '../contexts/ThemeContext';
-import {tabMessages} from '../lib/sharedMessages';
+import {tabMessages} from '../wording/sharedMessages';
 import {PAGE_WIDTH} from '../lib/theme';
 import type {TabParams} from './routes';
 

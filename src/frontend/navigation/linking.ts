@@ -1,6 +1,6 @@
 import type {LinkingOptions} from '@react-navigation/native';
-import {APP_SCHEME} from '../lib/links';
-import {SERVER_URL} from '../lib/serverUrl';
+import {APP_SCHEME} from '../platform/links';
+import {SERVER_URL} from '../platform/serverUrl';
 import type {StackParams} from './routes';
 
 export const linking: LinkingOptions<StackParams> = {
@@ -19,7 +19,7 @@ export const linking: LinkingOptions<StackParams> = {
         },
       },
       Search: 'search',
-      Place: 'place/:id',
+      Neighborhood: 'place/:id',
       CourseEditor: 'courses/:id',
     },
   },

@@ -15,7 +15,7 @@ export type TabParams = {
 export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   Search: undefined;
-  Place: {id: string};
+  Neighborhood: {id: string};
   /** "new" starts a course. */
   CourseEditor: {id: string};
 };

@@ -2,8 +2,8 @@ import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {Platform, type ViewProps} from 'react-native';
 import {SEOUL_BOUNDS, withinBounds} from '../../core/geometry';
-import {useLocation} from '../hooks/useLocation';
-import {mapViewActions, useMapView} from '../hooks/useMapView';
+import {useUserPosition} from '../hooks/useUserPosition';
+import {mapViewActions, useMapView} from '../stores/mapView';
 import type {StackParams} from './routes';
 
 const WEB_INPUT_EVENTS = ['pointerdown', 'keydown', 'wheel'];
@@ -16,7 +16,7 @@ export function useLaunchByPosition(
   navigation: NavigationContainerRef<StackParams>,
   ready: boolean,
 ): ViewProps {
-  const {position} = useLocation();
+  const {position} = useUserPosition();
   const decided = useRef(false);
 
   useEffect(() => {

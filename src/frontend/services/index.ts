@@ -1,12 +1,17 @@
-import {SERVER_URL} from '../lib/serverUrl';
+import type {QueryClient} from '@tanstack/react-query';
+import {SERVER_URL} from '../platform/serverUrl';
 import {createApiClient, type ApiClient} from './apiClient';
 import {createLocalPushChannel} from './localPushChannel';
-import {notifier} from './notifier';
+import {notifier} from '../platform/notifier';
 import type {PushChannel} from './pushChannel';
+import {createQueryClient} from './queryClient';
+import {createReplies, type Replies} from './replies';
 import {createServerSync} from './serverSync';
 
 export type Services = {
   api: ApiClient;
+  queryClient: QueryClient;
+  replies: Replies;
   push: PushChannel;
   sync: () => Promise<void>;
   clock: () => number;
@@ -14,9 +19,12 @@ export type Services = {
 
 export function createServices(serverUrl: string): Services {
   const api = createApiClient(serverUrl);
+  const queryClient = createQueryClient();
   const push = createLocalPushChannel(api, notifier);
   return {
     api,
+    queryClient,
+    replies: createReplies(api, queryClient),
     push,
     sync: createServerSync(api, push),
     clock: () => Date.now(),

@@ -1,10 +1,27 @@
-import * as v from 'valibot';
-import {PushMessageSchema, type PushMessage} from '../../core/wire/device';
-import {deviceActions, useDevice} from '../hooks/stored/device';
-import {useStars, wantsAlerts} from '../hooks/stored/stars';
-import {oneAtATime} from '../lib/oneAtATime';
+import type {PushMessage} from '../../core/wire/device';
+import {withoutOverlap} from '../lib/withoutOverlap';
+import type {Notifier} from '../platform/notifier.types';
+import {deviceActions, useDevice} from '../stores/device';
+import {currentIntl} from '../stores/settings';
+import {useStars, wantsAlerts} from '../stores/stars';
+import {showToast} from '../stores/toast';
+import {defineMessages} from '../wording/defineMessages';
+import {sharedMessages} from '../wording/sharedMessages';
 import type {ApiClient} from './apiClient';
-import type {Notifier, PushChannel} from './pushChannel';
+import {showPermissionSettings} from './permissionSettings';
+import type {PushChannel} from './pushChannel';
+import {MESSAGES} from './resources';
+
+const m = defineMessages({
+  alert: {
+    id: 'push.toast',
+    defaultMessage: '{title} — {body}',
+    description:
+      'An alert shown inside the page, where the browser cannot show it',
+  },
+});
+
+const channelName = () => currentIntl().formatMessage(sharedMessages.alerts);
 
 const LOCAL_PUSH_TOKEN = 'local';
 
@@ -19,15 +36,13 @@ export function createLocalPushChannel(
     if (!useStars.getState().stars.some(wantsAlerts)) return;
     if ((await notifier.permission()) !== 'granted') return;
     const deviceId = useDevice.getState().id;
-    const {data: outbox} = await api.read(
-      '/messages',
-      v.array(PushMessageSchema),
-      {deviceId},
-    );
+    const {data: outbox} = await api.read(MESSAGES, {deviceId});
     for (const message of outbox) {
       const {id, shownMessageIds} = useDevice.getState();
       if (id !== deviceId || shownMessageIds.includes(message.id)) continue;
-      await notifier.show(message);
+      const {title, body} = message;
+      if (!(await notifier.show(message, channelName())))
+        showToast(m.alert, {title, body});
       deviceActions.markShown(message.id);
       listeners.forEach(listener => listener(message));
     }
@@ -35,16 +50,16 @@ export function createLocalPushChannel(
 
   return {
     register: async () =>
-      (await notifier.requestPermission()) === 'granted'
+      (await notifier.requestPermission(channelName())) === 'granted'
         ? LOCAL_PUSH_TOKEN
         : null,
     onMessage(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    openSettings: notifier.openSettings,
+    openSettings: showPermissionSettings,
     permission: notifier.permission,
     onOpen: notifier.onOpen,
-    collect: oneAtATime(collect),
+    collect: withoutOverlap(collect),
   };
 }

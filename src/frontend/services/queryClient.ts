@@ -1,7 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
-import {focusManager, onlineManager, QueryClient} from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import {AppState} from 'react-native';
-import {SERVER_URL} from '../lib/serverUrl';
+import {logFailure} from '../platform/failureLog';
+import {SERVER_URL} from '../platform/serverUrl';
 
 // By default netinfo probes a Google host. Our own requests say what is reachable.
 NetInfo.configure({
@@ -22,6 +28,11 @@ focusManager.setEventListener(setFocused => {
 
 export function createQueryClient() {
   return new QueryClient({
+    queryCache: new QueryCache({
+      // Without its query, which tells what the user looked for.
+      onError: (error, {queryKey: [key]}) =>
+        logFailure(`Loading ${String(key).replace(/\?.*/, '')}`, error),
+    }),
     defaultOptions: {
       queries: {
         // A request is always tried, as reachability can be unknown or wrong.

@@ -1,13 +1,8 @@
 import {createMMKV} from 'react-native-mmkv';
 import * as v from 'valibot';
+import {logFailure} from '../platform/failureLog';
 import type {ApiClient, Tagged} from './apiClient';
-
-export type Resource<T> = {
-  path: string;
-  schema: v.GenericSchema<T>;
-  /** How many replies of this route stay on the phone, where it takes a query. */
-  keep?: number;
-};
+import type {Resource} from './resources';
 
 const cache = createMMKV({id: 'cache'});
 
@@ -28,15 +23,16 @@ export async function fetchAndCache<T>(
   api: ApiClient,
   resource: Resource<T>,
 ): Promise<T> {
-  const {path, schema, keep} = resource;
+  const {path, keep} = resource;
   const held = cachedReply(resource);
-  const reply = await api.read(path, schema, {held});
+  const reply = await api.read(resource, {held});
   if (reply === held) return reply.data;
   try {
     if (keep) makeRoom(path, keep);
     cache.set(path, JSON.stringify(reply));
-  } catch {
+  } catch (error) {
     // A full store costs the offline copy, not the reply.
+    logFailure('Keeping a reply', error);
   }
   return reply.data;
 }

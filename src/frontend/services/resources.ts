@@ -1,43 +1,43 @@
-import * as v from 'valibot';
-import {
-  CityWeekSchema,
-  GridCellSchema,
-  LiveSnapshotSchema,
-  NeighborhoodSchema,
-} from '../../core/wire/crowds';
-import {DateSchema} from '../../core/wire/fields';
-import {TouristForecastSchema} from '../../core/wire/outings';
-import {StatusSchema} from '../../core/wire/status';
+import type * as v from 'valibot';
+import {API, WHOLE_WEEK} from '../../core/wire/api';
+import type {PartOf} from '../../core/wire/operation';
 
-export const STATUS = {path: '/status', schema: StatusSchema};
-export const NEIGHBORHOODS = {
-  path: '/neighborhoods',
-  schema: v.array(NeighborhoodSchema),
+/** An operation with its query filled in. The path names it in both caches. */
+export type Resource<T> = {
+  path: string;
+  schema: v.GenericSchema<unknown, T>;
+  /** How many replies of this route stay on the phone, where it takes a query. */
+  keep?: number;
 };
-export const SNAPSHOTS = {
-  path: '/snapshots',
-  schema: v.array(LiveSnapshotSchema),
-};
-export const CITY_WEEK = {path: '/patterns', schema: CityWeekSchema};
-export const FORECAST_DATES = {
-  path: '/forecast-dates',
-  schema: v.array(DateSchema),
-};
+
+export function resourceOf<Op extends {path: string; reply: v.GenericSchema}>(
+  {path, reply}: Op,
+  ...[query]: Op extends {query: unknown} ? [PartOf<Op, 'query'>] : [undefined?]
+): Resource<v.InferOutput<Op['reply']>> {
+  const search = query && new URLSearchParams(query as Record<string, string>);
+  return {path: search ? `${path}?${search}` : path, schema: reply};
+}
+
+export const STATUS = resourceOf(API.status);
+export const NEIGHBORHOODS = resourceOf(API.neighborhoods);
+export const SNAPSHOTS = resourceOf(API.snapshots);
+export const CITY_WEEK = resourceOf(WHOLE_WEEK);
+export const FORECAST_DATES = resourceOf(API.forecastDates);
+export const MESSAGES = resourceOf(API.messages);
 
 export const gridOf = (neighborhoodId: string) => ({
-  path: `/grid?${new URLSearchParams({neighborhoodId})}`,
-  schema: v.array(GridCellSchema),
+  ...resourceOf(API.grid, {neighborhoodId}),
   keep: 20,
 });
 
 /** A date's every region, so that the filter works at once and offline. */
 export const forecastsOn = (date: string) => ({
-  path: `/forecasts?${new URLSearchParams({date})}`,
-  schema: v.array(TouristForecastSchema),
+  ...resourceOf(API.forecasts, {date}),
   keep: 3,
 });
 
-export const regionForecastsOn = (date: string, region: string) => ({
-  path: `/forecasts?${new URLSearchParams({date, region})}`,
-  schema: v.array(TouristForecastSchema),
-});
+export const regionForecastsOn = (date: string, region: string) =>
+  resourceOf(API.forecasts, {date, region});
+
+export const reportCountsOf = (neighborhoodId: string) =>
+  resourceOf(API.reportCounts, {neighborhoodId});

@@ -1,11 +1,14 @@
 import {Platform} from 'react-native';
+import {API} from '../../core/wire/api';
 import type {DeviceSettings} from '../../core/wire/device';
-import {deviceActions, useDevice} from '../hooks/stored/device';
-import {reportActions, useReports} from '../hooks/stored/reports';
-import {starActions, useStars} from '../hooks/stored/stars';
-import {currentLanguage} from '../lib/intl';
-import {oneAtATime} from '../lib/oneAtATime';
-import {ApiRefusal, type ApiClient} from './apiClient';
+import {deviceActions, useDevice} from '../stores/device';
+import {reportActions, useReports} from '../stores/reports';
+import {starActions, useStars} from '../stores/stars';
+import {currentLanguage} from '../stores/settings';
+import {ApiRefusal, failureKindOf} from '../lib/failures';
+import {logFailure, logFailureOf} from '../platform/failureLog';
+import {withoutOverlap} from '../lib/withoutOverlap';
+import type {ApiClient} from './apiClient';
 import type {PushChannel} from './pushChannel';
 
 /** Sends the server what it lacks. What fails stays in its store for the next call. */
@@ -15,7 +18,7 @@ export function createServerSync(api: ApiClient, push: PushChannel) {
 
   async function sendDeletions() {
     for (const id of useDevice.getState().idsToDelete) {
-      await api.write('DELETE', '/device', id);
+      await api.write(API.deleteDevice, id);
       deviceActions.confirmDeleted(id);
     }
   }
@@ -40,8 +43,8 @@ export function createServerSync(api: ApiClient, push: PushChannel) {
     const signature = JSON.stringify([id, settings]);
     if (signature === sentSettings && !unsent) return;
     if (signature !== sentSettings)
-      await api.write('PUT', '/device', id, settings);
-    await api.write('PUT', '/stars', id, stars);
+      await api.write(API.putDevice, id, settings);
+    await api.write(API.putStars, id, stars);
     sentSettings = signature;
     starActions.markSent(stars);
   }
@@ -54,23 +57,25 @@ export function createServerSync(api: ApiClient, push: PushChannel) {
       if (!queued) return;
       const {status, ...report} = queued;
       try {
-        await api.write('POST', '/reports', useDevice.getState().id, report);
+        await api.write(API.addReport, useDevice.getState().id, report);
         reportActions.settle(report.id, 'sent');
       } catch (error) {
-        if (!isFinalRefusal(error)) throw error;
-        reportActions.settle(report.id, 'rejected', error.status === 429);
+        if (failureKindOf(error) !== 'refused') throw error;
+        logFailure('Sending a report', error);
+        reportActions.settle(
+          report.id,
+          'rejected',
+          error instanceof ApiRefusal && error.status === 429,
+        );
       }
     }
   }
 
-  return oneAtATime(async () => {
-    await Promise.allSettled([sendDeletions(), sendStars(), sendReports()]);
+  return withoutOverlap(async () => {
+    await Promise.all([
+      sendDeletions().catch(logFailureOf('Deleting the server’s copy')),
+      sendStars().catch(logFailureOf('Sending the stars')),
+      sendReports().catch(logFailureOf('Sending a report')),
+    ]);
   });
-}
-
-/** A proxy's timeout or a rate limit says nothing about the report itself. */
-function isFinalRefusal(error: unknown): error is ApiRefusal {
-  if (!(error instanceof ApiRefusal)) return false;
-  if (error.status === 429) return error.code === 'REPORT_TOO_SOON';
-  return error.status < 500 && error.status !== 408;
 }

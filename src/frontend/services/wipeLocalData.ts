@@ -1,8 +1,8 @@
-import {courseActions} from '../hooks/stored/courses';
-import {deviceActions} from '../hooks/stored/device';
-import {reportActions} from '../hooks/stored/reports';
-import {settingsActions} from '../hooks/stored/settings';
-import {starActions} from '../hooks/stored/stars';
+import {courseActions} from '../stores/courses';
+import {deviceActions} from '../stores/device';
+import {reportActions} from '../stores/reports';
+import {settingsActions} from '../stores/settings';
+import {starActions} from '../stores/stars';
 import {clearReplyCache} from './replyCache';
 import {CITY_WEEK, NEIGHBORHOODS, SNAPSHOTS, STATUS} from './resources';
 

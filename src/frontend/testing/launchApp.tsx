@@ -2,9 +2,9 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import {Platform} from 'react-native';
 import {App} from '../App';
-import {useDevice} from '../hooks/stored/device';
-import {useMapView} from '../hooks/useMapView';
-import {hideToast} from '../hooks/useToast';
+import {useDevice} from '../stores/device';
+import {useMapView} from '../stores/mapView';
+import {hideToast} from '../stores/toast';
 import {createServices} from '../services';
 import {clearReplyCache} from '../services/replyCache';
 import {wipeLocalData} from '../services/wipeLocalData';
@@ -27,9 +27,12 @@ export const phoneServices = () => createServices('https://crowds.example');
 export const settle = (ms = 500) =>
   act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function launchApp({googleKey = false} = {}) {
+export async function launchApp({
+  googleKey = false,
+  services = phoneServices(),
+} = {}) {
   Constants.expoConfig.extra.googleMaps[Platform.OS] = googleKey;
-  render(<App services={phoneServices()} />);
+  render(<App services={services} />);
   await settle();
   const map = screen.queryByTestId('map');
   if (map)

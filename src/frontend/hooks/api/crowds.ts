@@ -1,5 +1,10 @@
 import {HOUR, MINUTE} from '../../../core/seoulTime';
-import {CITY_WEEK, NEIGHBORHOODS, SNAPSHOTS} from '../../services/resources';
+import {
+  CITY_WEEK,
+  NEIGHBORHOODS,
+  SNAPSHOTS,
+  STATUS,
+} from '../../services/resources';
 import {useResource} from './useResource';
 
 export const POLL_INTERVAL = 5 * MINUTE;
@@ -18,4 +23,8 @@ export function useSnapshots() {
 
 export function useCityWeek() {
   return useResource(CITY_WEEK, {every: HOUR});
+}
+
+export function useStatus() {
+  return useResource(STATUS, {every: POLL_INTERVAL, onEachReturn: true});
 }

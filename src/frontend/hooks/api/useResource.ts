@@ -1,10 +1,6 @@
 import {useQuery, type UseQueryOptions} from '@tanstack/react-query';
 import {useServices} from '../../contexts/ServicesContext';
-import {
-  cachedReply,
-  fetchAndCache,
-  type Resource,
-} from '../../services/replyCache';
+import type {Resource} from '../../services/resources';
 
 const RETRY_AFTER_FAILURE = 30_000;
 const FIRST_RETRY_WHEN_EMPTY = 2500;
@@ -17,21 +13,16 @@ type Options<T> = {
   /** A server that has just started may have nothing yet, so it is asked again soon, then less often. */
   isEmpty?: (data: T) => boolean;
   enabled?: boolean;
-  load?: () => Promise<T>;
 };
 
 /** Shows the phone's copy at once, then keeps it current with conditional requests. */
 export function useResource<T>(
   resource: Resource<T>,
-  {every, onEachReturn, isEmpty, enabled, load}: Options<T>,
+  {every, onEachReturn, isEmpty, enabled}: Options<T>,
 ) {
-  const {api} = useServices();
-
+  const {replies} = useServices();
   return useQuery({
-    queryKey: [resource.path],
-    queryFn: load ?? (() => fetchAndCache(api, resource)),
-    initialData: () => cachedReply(resource)?.data,
-    initialDataUpdatedAt: 0,
+    ...replies.queryOf(resource),
     staleTime: every,
     refetchOnWindowFocus: onEachReturn ? 'always' : true,
     refetchOnReconnect: onEachReturn ? 'always' : true,
@@ -46,14 +37,14 @@ export function useResource<T>(
 
 /** For replies that are of no use later, and so are not kept on the phone. */
 export function usePassingResource<T>(
-  {path, schema}: Resource<T>,
+  resource: Resource<T>,
   options: Omit<UseQueryOptions<T>, 'queryKey' | 'queryFn'>,
 ) {
   const {api} = useServices();
   // eslint-disable-next-line @tanstack/query/exhaustive-deps -- the path names the resource
   return useQuery<T>({
     ...options,
-    queryKey: [path],
-    queryFn: async () => (await api.read(path, schema)).data,
+    queryKey: [resource.path],
+    queryFn: async () => (await api.read(resource)).data,
   });
 }

@@ -1,12 +1,12 @@
 import {useIntl} from 'react-intl';
 import type {CourseStop} from '../../../core/courses';
 import {seoulDate, slotAt} from '../../../core/seoulTime';
-import {LevelLine} from '../../components/LevelLine';
+import {LevelLabel} from '../../components/LevelLabel';
 import {useCity} from '../../contexts/CityContext';
 import {useRegionForecasts} from '../../hooks/api/forecasts';
-import {levelWord, recordedText, sourceText} from '../../lib/crowdWords';
-import {defineMessages} from '../../lib/defineMessages';
-import {sharedMessages} from '../../lib/sharedMessages';
+import {levelWord, recordedText, sourceText} from '../../wording/crowdWords';
+import {defineMessages} from '../../wording/defineMessages';
+import {sharedMessages} from '../../wording/sharedMessages';
 
 const m = defineMessages({
   forecast: {
@@ -36,7 +36,7 @@ export function ArrivalLevel({
   const slot = slotAt(arrival);
   const typical = weekOf(stop.refId)[slot];
   return (
-    <LevelLine
+    <LevelLabel
       level={typical?.level}
       text={recordedText(intl, typical, slot)}
     />
@@ -59,7 +59,7 @@ function SiteForecast({
   if (!level) {
     const reason = data ? 'noForecast' : isError ? 'unreachable' : 'loading';
     return (
-      <LevelLine
+      <LevelLabel
         level={undefined}
         text={intl.formatMessage(sharedMessages[reason])}
       />
@@ -69,5 +69,5 @@ function SiteForecast({
     intl.formatMessage(m.forecast, {level: levelWord(intl, level)}),
     sourceText(intl, source, 'other'),
   ];
-  return <LevelLine level={level} text={parts.filter(Boolean).join(' · ')} />;
+  return <LevelLabel level={level} text={parts.filter(Boolean).join(' · ')} />;
 }

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import type {Place} from '../../../core/wire/outings';
 import {ListRow} from '../../components/ListRow';
-import {Awaiting, PageMessage} from '../../components/PageMessage';
+import {Awaiting} from '../../components/Awaiting';
+import {PageMessage} from '../../components/PageMessage';
 import {SearchPage} from '../../components/SearchPage';
 import {usePlaceSearch} from '../../hooks/api/places';
-import {defineMessages} from '../../lib/defineMessages';
-import {inLanguage, nameOf} from '../../lib/placeNames';
+import {defineMessages} from '../../wording/defineMessages';
+import {inLanguage, nameOf} from '../../wording/placeNames';
 
 const m = defineMessages({
   label: {id: 'picker.label', defaultMessage: 'Search places'},
@@ -29,7 +30,7 @@ export function PlacePicker({onPick}: {onPick: (place: Place) => void}) {
   const query = typed.trim();
   const {
     data: places,
-    isError,
+    error,
     isPlaceholderData,
     refetch,
   } = usePlaceSearch(query);
@@ -39,7 +40,7 @@ export function PlacePicker({onPick}: {onPick: (place: Place) => void}) {
       return <PageMessage icon="search" text={intl.formatMessage(m.hint)} />;
     if (places && !isPlaceholderData)
       return <PageMessage icon="search" text={intl.formatMessage(m.nothing)} />;
-    return <Awaiting failed={isError} onRetry={() => void refetch()} />;
+    return <Awaiting error={error} onRetry={() => void refetch()} />;
   }
 
   return (

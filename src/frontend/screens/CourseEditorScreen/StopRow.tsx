@@ -5,11 +5,11 @@ import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';
-import {defineMessages} from '../../lib/defineMessages';
-import {nameOf} from '../../lib/placeNames';
+import {defineMessages} from '../../wording/defineMessages';
+import {nameOf} from '../../wording/placeNames';
 import {MARGIN, TARGET} from '../../lib/theme';
-import {momentText} from '../../lib/timeWords';
-import {touchAction} from '../../lib/touchAction';
+import {momentText} from '../../wording/timeWords';
+import {touchAction} from '../../platform/touchAction';
 import {ArrivalLevel} from './ArrivalLevel';
 
 const m = defineMessages({

@@ -1,4 +1,4 @@
-import {defineMessages} from '../../lib/defineMessages';
+import {defineMessages} from '../../wording/defineMessages';
 
 export const problemMessages = defineMessages({
   nameMissing: {

@@ -13,8 +13,8 @@ import {
 } from '../../../core/seoulTime';
 import {useCity} from '../../contexts/CityContext';
 import {useServices} from '../../contexts/ServicesContext';
-import {courseActions} from '../../hooks/stored/courses';
-import {randomUUID} from '../../lib/randomUuid';
+import {courseActions} from '../../stores/courses';
+import {randomUUID} from '../../platform/randomUuid';
 
 export type CourseForm = {
   name: string;

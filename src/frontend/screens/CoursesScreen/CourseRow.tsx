@@ -8,10 +8,10 @@ import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useTheme} from '../../contexts/ThemeContext';
-import {nameOf} from '../../lib/placeNames';
-import {sharedMessages} from '../../lib/sharedMessages';
+import {nameOf} from '../../wording/placeNames';
+import {sharedMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
-import {dateText} from '../../lib/timeWords';
+import {dateText} from '../../wording/timeWords';
 
 export function CourseRow({
   course,

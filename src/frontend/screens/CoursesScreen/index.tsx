@@ -7,11 +7,11 @@ import type {Course} from '../../../core/courses';
 import {Button} from '../../components/Button';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
-import {useCourses} from '../../hooks/stored/courses';
-import {defineMessages} from '../../lib/defineMessages';
-import {sharedMessages, tabMessages} from '../../lib/sharedMessages';
+import {useCourses} from '../../stores/courses';
+import {defineMessages} from '../../wording/defineMessages';
+import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {CourseRow} from './CourseRow';
-import {DirectionsSheet} from './DirectionsSheet';
+import {DirectionsSheet} from '../../components/city/DirectionsSheet';
 
 const m = defineMessages({
   empty: {

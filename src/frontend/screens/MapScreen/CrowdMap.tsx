@@ -11,7 +11,8 @@ import {SceneMap} from '../../components/map/SceneMap';
 import {useCity, type City} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
 
-import {mapViewActions, useMapView, type Focus} from '../../hooks/useMapView';
+import {shownLevelsAt} from '../../hooks/shownLevels';
+import {mapViewActions, useMapView, type Focus} from '../../stores/mapView';
 import type {Area} from '../../lib/area';
 
 /** Centred on City Hall, and wide enough for every area. */
@@ -59,7 +60,7 @@ export function CrowdMap({viewport, selected, user}: Props) {
     () =>
       buildScene({
         areas,
-        shown: id => (slot === null ? readings.get(id) : weekOf(id)[slot]),
+        shown: shownLevelsAt({readings, weekOf}, slot),
         selected,
         dark,
         user,

@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {AwaitingAreas} from '../../components/AwaitingAreas';
+import {AwaitingAreas} from '../../components/city/AwaitingAreas';
 import {useTheme} from '../../contexts/ThemeContext';
 import {FLOATING_SHADOW, MARGIN} from '../../lib/theme';
 

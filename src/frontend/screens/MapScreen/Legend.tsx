@@ -6,9 +6,10 @@ import {HatchedRect} from '../../components/HatchedRect';
 import {DOT_RADII} from '../../components/map/scene';
 import {Text} from '../../components/Text';
 import {useCity} from '../../contexts/CityContext';
-import {useMapView} from '../../hooks/useMapView';
-import {levelWord, usualText} from '../../lib/crowdWords';
-import {defineMessages} from '../../lib/defineMessages';
+import {shownLevelsAt} from '../../hooks/shownLevels';
+import {useMapView} from '../../stores/mapView';
+import {levelWord, usualText} from '../../wording/crowdWords';
+import {defineMessages} from '../../wording/defineMessages';
 import {LEVEL_SWATCHES} from '../../lib/theme';
 
 const m = defineMessages({
@@ -22,12 +23,8 @@ export function Legend() {
   const intl = useIntl();
   const {areas, readings, weekOf, approximateOutlines} = useCity();
   const missing = useMapView(({slot}) => {
-    if (
-      areas.every(({id}) =>
-        slot === null ? readings.get(id) : weekOf(id)[slot],
-      )
-    )
-      return null;
+    const shown = shownLevelsAt({readings, weekOf}, slot);
+    if (areas.every(({id}) => shown(id))) return null;
     return slot === null ? 'live' : 'typical';
   });
 

@@ -6,11 +6,11 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {settingsActions, useSettings} from '../../hooks/stored/settings';
+import {settingsActions, useSettings} from '../../stores/settings';
 import {useFeedWarning} from '../../hooks/useFeedWarning';
-import {useLocation} from '../../hooks/useLocation';
-import {defineMessages} from '../../lib/defineMessages';
-import {sharedMessages} from '../../lib/sharedMessages';
+import {useUserPosition} from '../../hooks/useUserPosition';
+import {defineMessages} from '../../wording/defineMessages';
+import {sharedMessages} from '../../wording/sharedMessages';
 import {FLOATING_SHADOW} from '../../lib/theme';
 import {useGoToUser} from './useGoToUser';
 
@@ -29,7 +29,7 @@ export function MapBanners({
   const {colors} = useTheme();
   const {areas} = useCity();
   const warning = useFeedWarning();
-  const {denied} = useLocation();
+  const {denied} = useUserPosition();
   const dismissed = useSettings(settings => settings.locationBannerDismissed);
   if (areas.length === 0) return null;
 

@@ -11,9 +11,9 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {IconButton} from '../../components/IconButton';
-import {useRefresh} from '../../hooks/api/useFeed';
+import {useRefresh} from '../../hooks/useFeed';
 import {clamp} from '../../lib/clamp';
-import {defineMessages} from '../../lib/defineMessages';
+import {defineMessages} from '../../wording/defineMessages';
 import {TARGET} from '../../lib/theme';
 import {StatusPill} from './StatusPill';
 

@@ -9,7 +9,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import {animateCamera} from 'react-native-maps';
 import {slotOf} from '../../../core/seoulTime';
-import {settingsActions} from '../../hooks/stored/settings';
+import {settingsActions} from '../../stores/settings';
 import {drawLog} from '../../testing/drawLog';
 import {
   freshPhone,
@@ -30,7 +30,7 @@ beforeEach(() => {
 
 const spoken = () => screen.getByTestId('time-slider').props['aria-valuetext'];
 
-test('field case 6: on the Google map no polygon remounts or changes order', async () => {
+test('on the Google map no polygon remounts or changes order', async () => {
   settingsActions.change({theme: 'dark'});
   await launchApp({googleKey: true});
   const order = () =>

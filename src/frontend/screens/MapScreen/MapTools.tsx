@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {ModalSheet} from '../../components/ModalSheet';
 import {useTheme} from '../../contexts/ThemeContext';
-import {mapViewActions, useMapView} from '../../hooks/useMapView';
-import {defineMessages} from '../../lib/defineMessages';
+import {mapViewActions, useMapView} from '../../stores/mapView';
+import {defineMessages} from '../../wording/defineMessages';
 import {Legend} from './Legend';
 import {useGoToUser} from './useGoToUser';
 

@@ -5,13 +5,13 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useFeed, useRefresh} from '../../hooks/api/useFeed';
-import {mapViewActions, useMapView} from '../../hooks/useMapView';
-import {levelWord, sourceText} from '../../lib/crowdWords';
-import {defineMessages} from '../../lib/defineMessages';
-import {sharedMessages} from '../../lib/sharedMessages';
+import {useFeed, useRefresh} from '../../hooks/useFeed';
+import {mapViewActions, useMapView} from '../../stores/mapView';
+import {levelWord, sourceText} from '../../wording/crowdWords';
+import {defineMessages} from '../../wording/defineMessages';
+import {sharedMessages} from '../../wording/sharedMessages';
 import {FLOATING_SHADOW, TARGET} from '../../lib/theme';
-import {momentText, slotText} from '../../lib/timeWords';
+import {momentText, slotText} from '../../wording/timeWords';
 
 const m = defineMessages({
   typical: {id: 'map.typical', defaultMessage: 'Typical · {slot}'},

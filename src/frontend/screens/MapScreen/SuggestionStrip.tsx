@@ -10,15 +10,16 @@ import {LevelMark} from '../../components/LevelMark';
 import {Heading, Text} from '../../components/Text';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {useMapView} from '../../hooks/useMapView';
+import {shownLevelsAt} from '../../hooks/shownLevels';
+import {useMapView} from '../../stores/mapView';
 import {useSelectArea} from '../../hooks/useSelectArea';
 import type {Area} from '../../lib/area';
-import {levelWord, usualText} from '../../lib/crowdWords';
-import {defineMessages} from '../../lib/defineMessages';
-import {nameOf} from '../../lib/placeNames';
-import {sharedMessages} from '../../lib/sharedMessages';
+import {levelWord, usualText} from '../../wording/crowdWords';
+import {defineMessages} from '../../wording/defineMessages';
+import {nameOf} from '../../wording/placeNames';
+import {sharedMessages} from '../../wording/sharedMessages';
 import {TARGET} from '../../lib/theme';
-import {slotText} from '../../lib/timeWords';
+import {slotText} from '../../wording/timeWords';
 import {DockedSheet} from './DockedSheet';
 
 const m = defineMessages({
@@ -80,10 +81,8 @@ const Suggestions = memo(function Suggestions({
     [middle],
   );
 
-  function levelOf({id}: Area) {
-    if (slot !== null) return weekOf(id)[slot]?.level;
-    return freshLevel(readings.get(id));
-  }
+  const shown = shownLevelsAt({readings, weekOf}, slot);
+  const levelOf = ({id}: Area) => freshLevel(shown(id));
 
   const hour = hourOf(slot ?? nowSlot);
   const night = isNight(hour);

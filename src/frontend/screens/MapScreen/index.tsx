@@ -5,17 +5,17 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useBackPress} from '../../hooks/useBackPress';
-import {useLocation} from '../../hooks/useLocation';
-import {mapViewActions, useMapView} from '../../hooks/useMapView';
+import {useUserPosition} from '../../hooks/useUserPosition';
+import {mapViewActions, useMapView} from '../../stores/mapView';
 import {useSize} from '../../hooks/useSize';
-import {tabMessages} from '../../lib/sharedMessages';
+import {tabMessages} from '../../wording/sharedMessages';
 import type {TabParams} from '../../navigation/routes';
 import {CrowdMap} from './CrowdMap';
 import {FirstLoad} from './FirstLoad';
 import {MapBanners} from './MapBanners';
 import {MapHeader} from './MapHeader';
 import {MapTools} from './MapTools';
-import {PlaceCard} from './PlaceCard';
+import {NeighborhoodCard} from './NeighborhoodCard';
 import {SIDE_COLUMN_WIDTH, sheetLayout} from './sheetLayout';
 import {SuggestionStrip} from './SuggestionStrip';
 import {TimeSlider} from './TimeSlider';
@@ -35,7 +35,7 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
   const intl = useIntl();
   const {colors, textScale} = useTheme();
   const {areas, areasById} = useCity();
-  const {position} = useLocation();
+  const {position} = useUserPosition();
   const window = useWindowDimensions();
   const selected =
     areasById.get(useMapView(view => view.selectedId) ?? '') ?? null;
@@ -96,7 +96,10 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
                 wide={layout.beside}
               />
               {selected && (
-                <PlaceCard area={selected} maxHeight={layout.cardMaxHeight} />
+                <NeighborhoodCard
+                  area={selected}
+                  maxHeight={layout.cardMaxHeight}
+                />
               )}
             </View>
           </View>

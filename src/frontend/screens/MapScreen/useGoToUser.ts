@@ -1,8 +1,8 @@
 import {SEOUL_BOUNDS, withinBounds} from '../../../core/geometry';
-import {useLocation} from '../../hooks/useLocation';
-import {mapViewActions} from '../../hooks/useMapView';
-import {showToast} from '../../hooks/useToast';
-import {defineMessages} from '../../lib/defineMessages';
+import {useUserPosition} from '../../hooks/useUserPosition';
+import {mapViewActions} from '../../stores/mapView';
+import {showToast} from '../../stores/toast';
+import {defineMessages} from '../../wording/defineMessages';
 
 const m = defineMessages({
   unavailable: {
@@ -16,7 +16,7 @@ const m = defineMessages({
 });
 
 export function useGoToUser() {
-  const {locate} = useLocation();
+  const {locate} = useUserPosition();
   return async () => {
     const position = await locate();
     if (position === 'denied') return;

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useLayoutEffect} from 'react';
 import {slotOf} from '../../../core/seoulTime';
-import {mapViewActions, useMapView} from '../../hooks/useMapView';
+import {mapViewActions, useMapView} from '../../stores/mapView';
 import type {TabParams} from '../../navigation/routes';
 
 /** Opens `/?day=5&hour=19` on its hour. A link that names no real hour opens on Now. */

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {AwaitingAreas} from '../../components/AwaitingAreas';
+import {AwaitingAreas} from '../../components/city/AwaitingAreas';
 import {ListRow} from '../../components/ListRow';
-import {LiveNotes} from '../../components/LiveNotes';
+import {FeedNotices} from '../../components/city/FeedNotices';
 import {PageMessage} from '../../components/PageMessage';
-import {ReadingLine} from '../../components/ReadingLine';
+import {CurrentLevel} from '../../components/city/CurrentLevel';
 import {SearchPage} from '../../components/SearchPage';
 import {useCity} from '../../contexts/CityContext';
 import {useSelectArea} from '../../hooks/useSelectArea';
 import type {Area} from '../../lib/area';
-import {defineMessages} from '../../lib/defineMessages';
-import {nameOf, subtitleOf} from '../../lib/placeNames';
+import {defineMessages} from '../../wording/defineMessages';
+import {nameOf, subtitleOf} from '../../wording/placeNames';
 import {BACK_TO_MAP} from '../../navigation/routes';
 import {matchingAreas} from './matchingAreas';
 
@@ -49,7 +49,7 @@ export function SearchScreen() {
       data={found}
       keyExtractor={area => area.id}
 
-      ListHeaderComponent={LiveNotes}
+      ListHeaderComponent={FeedNotices}
       ListEmptyComponent={
         areas.length ? (
           <PageMessage icon="search" text={intl.formatMessage(m.nothing)} />
@@ -63,7 +63,7 @@ export function SearchScreen() {
           subtitle={subtitleOf(intl, area)}
           testID="search-result"
           onPress={() => showOnMap(area)}>
-          <ReadingLine areaId={area.id} />
+          <CurrentLevel areaId={area.id} />
         </ListRow>
       )}
     />

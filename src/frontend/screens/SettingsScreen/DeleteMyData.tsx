@@ -4,10 +4,10 @@ import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Notice} from '../../components/Notice';
 import {useServices} from '../../contexts/ServicesContext';
-import {useDevice} from '../../hooks/stored/device';
-import {showToast} from '../../hooks/useToast';
-import {defineMessages} from '../../lib/defineMessages';
-import {sharedMessages} from '../../lib/sharedMessages';
+import {useDevice} from '../../stores/device';
+import {showToast} from '../../stores/toast';
+import {defineMessages} from '../../wording/defineMessages';
+import {sharedMessages} from '../../wording/sharedMessages';
 import {wipeLocalData} from '../../services/wipeLocalData';
 
 const m = defineMessages({

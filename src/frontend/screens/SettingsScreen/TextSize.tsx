@@ -5,11 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import {Adjustable} from '../../components/Adjustable';
 import {Heading, Text, TEXT_VARIANTS} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';
-import {settingsActions} from '../../hooks/stored/settings';
-import {verdictText} from '../../lib/crowdWords';
-import {defineMessages} from '../../lib/defineMessages';
+import {settingsActions} from '../../stores/settings';
+import {verdictText} from '../../wording/crowdWords';
+import {defineMessages} from '../../wording/defineMessages';
 import {MAX_TEXT_SCALE, TARGET} from '../../lib/theme';
-import {touchAction} from '../../lib/touchAction';
+import {touchAction} from '../../platform/touchAction';
 
 const m = defineMessages({
   title: {id: 'settings.textSize', defaultMessage: 'Text size'},

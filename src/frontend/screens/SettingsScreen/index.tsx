@@ -9,10 +9,10 @@ import {
   settingsActions,
   THEME_CHOICES,
   useSettings,
-} from '../../hooks/stored/settings';
+} from '../../stores/settings';
 import {usePushPermission} from '../../hooks/usePushPermission';
-import {defineMessages} from '../../lib/defineMessages';
-import {tabMessages} from '../../lib/sharedMessages';
+import {defineMessages} from '../../wording/defineMessages';
+import {tabMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
 import {DeleteMyData} from './DeleteMyData';
 import {TextSize} from './TextSize';

@@ -3,16 +3,16 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {Star} from '../../../core/wire/device';
 import {PickerField} from '../../components/PickerField';
-import {ReadingLine} from '../../components/ReadingLine';
-import {StarButton} from '../../components/StarButton';
+import {CurrentLevel} from '../../components/city/CurrentLevel';
+import {StarButton} from '../../components/city/StarButton';
 import {Text} from '../../components/Text';
 import {ToggleRow} from '../../components/ToggleRow';
 import {Touchable} from '../../components/Touchable';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {starActions} from '../../hooks/stored/stars';
-import {defineMessages} from '../../lib/defineMessages';
-import {nameOf} from '../../lib/placeNames';
+import {starActions} from '../../stores/stars';
+import {defineMessages} from '../../wording/defineMessages';
+import {nameOf} from '../../wording/placeNames';
 import {MARGIN} from '../../lib/theme';
 
 const m = defineMessages({
@@ -47,10 +47,10 @@ export function StarRow({
       style={[styles.row, {borderColor: colors.border}]}>
       <View style={styles.header}>
         <Touchable
-          onPress={() => navigation.navigate('Place', {id})}
+          onPress={() => navigation.navigate('Neighborhood', {id})}
           style={styles.place}>
           <Text variant="heading">{name}</Text>
-          <ReadingLine areaId={id} />
+          <CurrentLevel areaId={id} />
         </Touchable>
         <StarButton areaId={id} />
       </View>

@@ -2,14 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {LiveNotes} from '../../components/LiveNotes';
+import {FeedNotices} from '../../components/city/FeedNotices';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
-import {useStars, wantsAlerts} from '../../hooks/stored/stars';
+import {useStars, wantsAlerts} from '../../stores/stars';
 import {usePushPermission} from '../../hooks/usePushPermission';
-import {defineMessages} from '../../lib/defineMessages';
-import {sharedMessages, tabMessages} from '../../lib/sharedMessages';
+import {defineMessages} from '../../wording/defineMessages';
+import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
 import {StarRow} from './StarRow';
 
@@ -42,7 +42,7 @@ export function StarsScreen() {
         renderItem={({item}) => <StarRow star={item} onAlertOn={ask} />}
         ListHeaderComponent={
           <>
-            {stars.length > 0 && <LiveNotes />}
+            {stars.length > 0 && <FeedNotices />}
             {cannotAlert && (
               <View style={styles.prompt}>
                 <Notice text={intl.formatMessage(m.off)} action={remedy} />

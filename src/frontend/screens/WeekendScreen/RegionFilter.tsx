@@ -5,8 +5,8 @@ import {REGIONS, type Region} from '../../../core/regions';
 import {Button} from '../../components/Button';
 import {ChoiceGroup} from '../../components/ChoiceGroup';
 import {ModalSheet} from '../../components/ModalSheet';
-import {defineMessages} from '../../lib/defineMessages';
-import {inLanguage, nameOf, regionText} from '../../lib/placeNames';
+import {defineMessages} from '../../wording/defineMessages';
+import {inLanguage, nameOf, regionText} from '../../wording/placeNames';
 
 const m = defineMessages({
   region: {id: 'weekend.region', defaultMessage: 'Region'},

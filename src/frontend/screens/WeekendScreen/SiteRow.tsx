@@ -1,10 +1,10 @@
 import {useIntl} from 'react-intl';
 import type {TouristForecast} from '../../../core/wire/outings';
-import {LevelLine} from '../../components/LevelLine';
+import {LevelLabel} from '../../components/LevelLabel';
 import {ListRow} from '../../components/ListRow';
-import {levelWord} from '../../lib/crowdWords';
-import {defineMessages} from '../../lib/defineMessages';
-import {siteRegionText} from '../../lib/placeNames';
+import {levelWord} from '../../wording/crowdWords';
+import {defineMessages} from '../../wording/defineMessages';
+import {siteRegionText} from '../../wording/placeNames';
 
 const m = defineMessages({
   distance: {id: 'weekend.distance', defaultMessage: '{km}\u00A0km'},
@@ -35,7 +35,7 @@ export function SiteRow({
       title={forecast.siteName}
       subtitle={`${siteRegionText(intl, forecast)} · ${distance}`}
       testID="site-row">
-      <LevelLine
+      <LevelLabel
         level={forecast.level}
         text={levelWord(intl, forecast.level)}
       />

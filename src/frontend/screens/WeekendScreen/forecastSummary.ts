@@ -3,11 +3,11 @@ import {FORECAST_LEVELS} from '../../../core/levels';
 import type {Region} from '../../../core/regions';
 import type {TouristForecast} from '../../../core/wire/outings';
 import type {Source} from '../../../core/wire/status';
-import {levelWord, sourceText} from '../../lib/crowdWords';
-import {defineMessages} from '../../lib/defineMessages';
-import {weekendLink} from '../../lib/links';
-import {regionText, siteRegionText} from '../../lib/placeNames';
-import {dateText} from '../../lib/timeWords';
+import {levelWord, sourceText} from '../../wording/crowdWords';
+import {defineMessages} from '../../wording/defineMessages';
+import {weekendLink} from '../../platform/links';
+import {regionText, siteRegionText} from '../../wording/placeNames';
+import {dateText} from '../../wording/timeWords';
 
 const m = defineMessages({
   title: {

@@ -13,17 +13,18 @@ import {ChoiceRow} from '../../components/ChoiceRow';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
-import {Awaiting, PageMessage} from '../../components/PageMessage';
-import {SourceTag} from '../../components/SourceTag';
+import {Awaiting} from '../../components/Awaiting';
+import {PageMessage} from '../../components/PageMessage';
+import {SourceTag} from '../../components/city/SourceTag';
 import {Text} from '../../components/Text';
 import {useCity} from '../../contexts/CityContext';
 import {useForecastDates, useForecasts} from '../../hooks/api/forecasts';
-import {useLocation} from '../../hooks/useLocation';
-import {defineMessages} from '../../lib/defineMessages';
-import {shareText} from '../../lib/share';
-import {sharedMessages, tabMessages} from '../../lib/sharedMessages';
+import {useUserPosition} from '../../hooks/useUserPosition';
+import {defineMessages} from '../../wording/defineMessages';
+import {share} from '../../services/share';
+import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
-import {dateText} from '../../lib/timeWords';
+import {dateText} from '../../wording/timeWords';
 import type {TabParams} from '../../navigation/routes';
 import {forecastSummary} from './forecastSummary';
 import {RegionFilter} from './RegionFilter';
@@ -52,7 +53,7 @@ export function WeekendScreen({
 }: BottomTabScreenProps<TabParams, 'Weekend'>) {
   const intl = useIntl();
   const {now, source} = useCity();
-  const {position} = useLocation();
+  const {position} = useUserPosition();
   const datesQuery = useForecastDates();
 
   const dates = (datesQuery.data ?? []).filter(date => date >= seoulDate(now));
@@ -60,7 +61,7 @@ export function WeekendScreen({
     ? params.date
     : openingDate(dates, now);
   const region = REGIONS_BY_CODE.get(params?.region ?? '');
-  const {data: forecasts, isError, refetch} = useForecasts(date);
+  const {data: forecasts, error, refetch} = useForecasts(date);
 
   const sorted = useMemo(
     () => nearestFirst(forecasts ?? [], position ?? CITY_HALL),
@@ -91,7 +92,7 @@ export function WeekendScreen({
           .join(' ')}
       </Text>
       <SourceTag values="other" />
-      {isError && forecasts && (
+      {error && forecasts && (
         <Notice
           text={intl.formatMessage(m.offline)}
           action={{
@@ -112,7 +113,7 @@ export function WeekendScreen({
           label={intl.formatMessage(m.share)}
           disabled={sites.length === 0}
           onPress={() =>
-            shareText(
+            share(
               forecastSummary(intl, {
                 forecasts: sites.map(site => site.forecast),
                 date,
@@ -147,7 +148,7 @@ export function WeekendScreen({
               text={intl.formatMessage(sharedMessages.noForecast)}
             />
           ) : (
-            <Awaiting failed={isError} onRetry={retry} />
+            <Awaiting error={error} onRetry={retry} />
           )
         }
       />

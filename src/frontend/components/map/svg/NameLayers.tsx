@@ -12,7 +12,7 @@ import {
   withoutCollisions,
   type LabelBox,
 } from '../../../lib/labelFitting';
-import {nameOf} from '../../../lib/placeNames';
+import {nameOf} from '../../../wording/placeNames';
 import {ChartText} from '../../ChartText';
 import {toWorld} from '../camera';
 import type {Frame} from './frame';

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {Text, TEXT_VARIANTS} from '../../../components/Text';
 import {useTheme} from '../../../contexts/ThemeContext';
-import {useMapView} from '../../../hooks/useMapView';
+import {useMapView} from '../../../stores/mapView';
 import type {Bars} from './bars';
 import {stopText} from './stopText';
 

@@ -2,9 +2,9 @@ import {useIntl} from 'react-intl';
 import {weekdayOf} from '../../../../core/seoulTime';
 import {ChoiceRow} from '../../../components/ChoiceRow';
 import {useCity} from '../../../contexts/CityContext';
-import {mapViewActions, useMapView, type Day} from '../../../hooks/useMapView';
-import {defineMessages} from '../../../lib/defineMessages';
-import {weekdayName} from '../../../lib/timeWords';
+import {mapViewActions, useMapView, type Day} from '../../../stores/mapView';
+import {defineMessages} from '../../../wording/defineMessages';
+import {weekdayName} from '../../../wording/timeWords';
 import {choiceOnDay, timelineOf} from './timeline';
 
 const m = defineMessages({

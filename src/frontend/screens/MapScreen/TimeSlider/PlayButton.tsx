@@ -8,8 +8,8 @@ import type {Slot} from '../../../../core/seoulTime';
 import {IconButton} from '../../../components/IconButton';
 import {useCity} from '../../../contexts/CityContext';
 import {useTheme} from '../../../contexts/ThemeContext';
-import {mapViewActions, useMapView} from '../../../hooks/useMapView';
-import {defineMessages} from '../../../lib/defineMessages';
+import {mapViewActions, useMapView} from '../../../stores/mapView';
+import {defineMessages} from '../../../wording/defineMessages';
 import {TARGET} from '../../../lib/theme';
 import {choiceAtStop, LAST_STOP, timelineOf} from './timeline';
 

@@ -1,9 +1,9 @@
 import {type IntlShape} from 'react-intl';
 import type {Slot} from '../../../../core/seoulTime';
-import {levelWord, usualText} from '../../../lib/crowdWords';
-import {defineMessages} from '../../../lib/defineMessages';
-import {sharedMessages} from '../../../lib/sharedMessages';
-import {slotText} from '../../../lib/timeWords';
+import {levelWord, usualText} from '../../../wording/crowdWords';
+import {defineMessages} from '../../../wording/defineMessages';
+import {sharedMessages} from '../../../wording/sharedMessages';
+import {slotText} from '../../../wording/timeWords';
 import type {Bars} from './bars';
 
 const m = defineMessages({

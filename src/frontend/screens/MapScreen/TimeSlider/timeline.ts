@@ -6,7 +6,7 @@ import {
   weekdayOf,
   type Slot,
 } from '../../../../core/seoulTime';
-import type {Day, TimeChoice} from '../../../hooks/useMapView';
+import type {Day, TimeChoice} from '../../../stores/mapView';
 
 /** Stop 0 is Now, and stops 1 to 24 are the hours. */
 export const LAST_STOP = 24;

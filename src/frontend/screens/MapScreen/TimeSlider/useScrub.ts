@@ -2,7 +2,7 @@ import {useEffect, useMemo} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {mapViewActions} from '../../../hooks/useMapView';
+import {mapViewActions} from '../../../stores/mapView';
 import {clamp} from '../../../lib/clamp';
 import {LAST_STOP} from './timeline';
 import {middleOf, stopAt, type Track} from './trackLayout';

@@ -1,5 +1,0 @@
-import * as Linking from 'expo-linking';
-
-export function openSystemSettings() {
-  void Linking.openSettings();
-}

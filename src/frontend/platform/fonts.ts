@@ -1,0 +1,5 @@
+/** Embedded by the expo-font config plugin. */
+export const FONTS = {
+  regular: 'Pretendard-Regular',
+  bold: 'Pretendard-SemiBold',
+};

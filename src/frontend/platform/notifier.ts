@@ -1,0 +1,62 @@
+import * as Notifications from 'expo-notifications';
+import type {Notifier, PushPermission} from './notifier.types';
+
+const ANDROID_CHANNEL = 'alerts';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+function permissionOf({
+  granted,
+  status,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) return 'granted';
+  return status === 'undetermined' ? 'undetermined' : 'denied';
+}
+
+function ensureChannel(name: string) {
+  return Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
+    name,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export const notifier: Notifier = {
+  permission: async () =>
+    permissionOf(await Notifications.getPermissionsAsync()),
+
+  async requestPermission(channelName) {
+    // Android 13 shows no prompt until a channel exists.
+    await ensureChannel(channelName);
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+
+  async show({id, title, body, neighborhoodId}, channelName) {
+    await ensureChannel(channelName);
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: {title, body, data: {neighborhoodId}},
+      trigger: {channelId: ANDROID_CHANNEL},
+    });
+    return true;
+  },
+
+  onOpen(listener) {
+    const open = ({notification}: Notifications.NotificationResponse) => {
+      Notifications.clearLastNotificationResponse();
+      const id = notification.request.content.data?.neighborhoodId;
+      listener(typeof id === 'string' ? id : null);
+    };
+    const launchTap = Notifications.getLastNotificationResponse();
+    if (launchTap) open(launchTap);
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,11 @@
+/** Most desktop browsers have no share sheet, so the text is copied there. */
+export async function shareText(text: string): Promise<'offered' | 'copied'> {
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(text);
+    return 'copied';
+  }
+  await navigator.share({text}).catch(error => {
+    if (error?.name !== 'AbortError') throw error;
+  });
+  return 'offered';
+}

@@ -1,0 +1,38 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {LEVELS} from '../../../core/levels';
+import {Heading, Text} from '../../components/Text';
+import {useReportCounts} from '../../hooks/api/reports';
+import {levelWord} from '../../wording/crowdWords';
+import {defineMessages} from '../../wording/defineMessages';
+import {sharedMessages} from '../../wording/sharedMessages';
+
+const m = defineMessages({
+  title: {id: 'reports.title', defaultMessage: 'Reports in the last hour'},
+  none: {id: 'reports.none', defaultMessage: 'None yet'},
+});
+
+export function ReportCounts({areaId}: {areaId: string}) {
+  const intl = useIntl();
+  const {data: counts, isError} = useReportCounts(areaId);
+
+  function text() {
+    if (isError) return intl.formatMessage(sharedMessages.unreachable);
+    if (!counts) return intl.formatMessage(sharedMessages.loading);
+    const reported = LEVELS.filter(level => counts[level] > 0).map(
+      level => `${levelWord(intl, level)} ${intl.formatNumber(counts[level])}`,
+    );
+    return reported.join(' · ') || intl.formatMessage(m.none);
+  }
+
+  return (
+    <View style={styles.section}>
+      <Heading>{intl.formatMessage(m.title)}</Heading>
+      <Text tone="muted" testID="report-counts">
+        {text()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({section: {gap: 4}});

@@ -1,0 +1,147 @@
+import {useNavigation, type RouteProp} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AwaitingAreas} from '../../components/city/AwaitingAreas';
+import {Button} from '../../components/Button';
+import {ReadingDetails} from '../../components/city/ReadingDetails';
+import {FeedNotices} from '../../components/city/FeedNotices';
+import {Page} from '../../components/Page';
+import {PageMessage} from '../../components/PageMessage';
+import {StarButton} from '../../components/city/StarButton';
+import {Heading, Text} from '../../components/Text';
+import {ToggleRow} from '../../components/ToggleRow';
+import {useCity} from '../../contexts/CityContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {useVerdict} from '../../hooks/useVerdict';
+import type {Area} from '../../lib/area';
+import {defineMessages} from '../../wording/defineMessages';
+import {nameOf, subtitleOf} from '../../wording/placeNames';
+import {sharedMessages} from '../../wording/sharedMessages';
+import {MARGIN, PAGE_WIDTH} from '../../lib/theme';
+import {BACK_TO_MAP, type StackParams} from '../../navigation/routes';
+import {PopulationGrid} from './PopulationGrid';
+import {ReportCounts} from './ReportCounts';
+import {ReportSheet} from './ReportSheet';
+import {TrendSection} from './TrendSection';
+import {WeekSection} from './WeekSection';
+
+const m = defineMessages({
+  unknown: {
+    id: 'place.unknown',
+    defaultMessage: 'This neighborhood is not on the city’s list.',
+  },
+  report: {id: 'place.report', defaultMessage: 'Report crowd level'},
+  reportShort: {id: 'place.reportShort', defaultMessage: 'Report'},
+  grid: {id: 'place.grid', defaultMessage: 'Population grid'},
+});
+
+export function NeighborhoodScreen({
+  route,
+}: {
+  route: RouteProp<StackParams, 'Neighborhood'>;
+}) {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const {areas, areasById} = useCity();
+  const area = areasById.get(route.params.id);
+  if (area) return <NeighborhoodPage key={area.id} area={area} />;
+  return (
+    <Page stacked>
+      {areas.length === 0 ? (
+        <AwaitingAreas />
+      ) : (
+        <PageMessage
+          icon="help-circle-outline"
+          text={intl.formatMessage(m.unknown)}
+          action={{
+            label: intl.formatMessage(sharedMessages.openMap),
+            onPress: () => navigation.dispatch(BACK_TO_MAP),
+          }}
+        />
+      )}
+    </Page>
+  );
+}
+
+function NeighborhoodPage({area}: {area: Area}) {
+  const intl = useIntl();
+  const {textScale} = useTheme();
+  const {verdict, text} = useVerdict(area.id);
+  const width = Math.min(PAGE_WIDTH, useWindowDimensions().width) - 2 * MARGIN;
+  const scroller = useRef<ScrollView>(null);
+  const [gridShown, setGridShown] = useState(false);
+  const [reporting, setReporting] = useState(false);
+  const name = nameOf(intl, area);
+  // Large text scrolls with the page, where a fixed header would fill the screen.
+  const large = textScale > 1.3;
+
+  return (
+    <Page
+      stacked
+      title={large ? null : name}
+      actions={
+        <>
+          <StarButton labelled areaId={area.id} />
+          <Button
+            label={intl.formatMessage(large ? m.reportShort : m.report)}
+            onPress={() => setReporting(true)}
+            style={styles.report}
+          />
+        </>
+      }>
+      <ScrollView
+        ref={scroller}
+        onContentSizeChange={() =>
+          gridShown && scroller.current?.scrollToEnd()
+        }>
+        <View style={styles.name}>
+          {large && (
+            <Heading level={1} variant="heading">
+              {name}
+            </Heading>
+          )}
+          <Text variant="detail" tone="muted">
+            {subtitleOf(intl, area)}
+          </Text>
+        </View>
+        <FeedNotices />
+        <View style={styles.sections}>
+          <View style={styles.verdict}>
+            <Heading variant="headline" testID="place-verdict">
+              {text}
+            </Heading>
+            <ReadingDetails areaId={area.id} />
+          </View>
+          <TrendSection areaId={area.id} verdict={verdict} width={width} />
+          <WeekSection area={area} width={width} />
+          <ReportCounts areaId={area.id} />
+          <View>
+            <ToggleRow
+              strong
+              label={intl.formatMessage(m.grid)}
+              on={gridShown}
+              onChange={setGridShown}
+            />
+            {gridShown && <PopulationGrid area={area} width={width} />}
+          </View>
+        </View>
+      </ScrollView>
+      {reporting && (
+        <ReportSheet area={area} onClose={() => setReporting(false)} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {paddingHorizontal: MARGIN, paddingBottom: 8},
+  sections: {
+    gap: 20,
+    paddingHorizontal: MARGIN,
+    paddingTop: 12,
+    paddingBottom: MARGIN,
+  },
+  verdict: {gap: 6},
+  report: {flexGrow: 1},
+});

@@ -1,0 +1,17 @@
+import {openSystemSettings} from '../platform/systemSettings';
+import {showToast} from '../stores/toast';
+import {defineMessages} from '../wording/defineMessages';
+
+const m = defineMessages({
+  useSiteSettings: {
+    id: 'permissions.useSiteSettings',
+    defaultMessage: 'Allow it in your browser’s settings for this site.',
+    description:
+      '"It" is location or notifications, which the user just asked for',
+  },
+});
+
+/** Opens the settings that hold the permissions, or says where they are. */
+export function showPermissionSettings() {
+  if (!openSystemSettings()) showToast(m.useSiteSettings);
+}

@@ -1,0 +1,39 @@
+import {defineMessages} from './defineMessages';
+
+/** Words that several screens use. */
+export const sharedMessages = defineMessages({
+  appName: {id: 'shared.appName', defaultMessage: 'Seoul Congestion Map'},
+  alerts: {id: 'shared.alerts', defaultMessage: 'Crowd alerts'},
+  back: {id: 'shared.back', defaultMessage: 'Back'},
+  cancel: {id: 'shared.cancel', defaultMessage: 'Cancel'},
+  close: {id: 'shared.close', defaultMessage: 'Close'},
+  delete: {id: 'shared.delete', defaultMessage: 'Delete'},
+  directions: {id: 'shared.directions', defaultMessage: 'Directions'},
+  loading: {id: 'shared.loading', defaultMessage: 'Loading…'},
+  newCourse: {id: 'shared.newCourse', defaultMessage: 'New course'},
+  noForecast: {
+    id: 'shared.noForecast',
+    defaultMessage: 'No forecast for this date',
+  },
+  noReadings: {id: 'shared.noReadings', defaultMessage: 'No current readings'},
+  now: {id: 'shared.now', defaultMessage: 'Now'},
+  openMap: {id: 'shared.openMap', defaultMessage: 'Open the map'},
+  retry: {id: 'shared.retry', defaultMessage: 'Retry'},
+  serverFault: {
+    id: 'shared.serverFault',
+    defaultMessage: 'The server couldn’t answer. Try again in a moment.',
+  },
+  unreachable: {
+    id: 'shared.unreachable',
+    defaultMessage: 'Can’t reach the server. Check your connection.',
+  },
+  updated: {id: 'shared.updated', defaultMessage: 'Updated {time}'},
+});
+
+export const tabMessages = defineMessages({
+  Map: {id: 'tabs.map', defaultMessage: 'Map'},
+  Weekend: {id: 'tabs.weekend', defaultMessage: 'Weekend'},
+  Stars: {id: 'tabs.stars', defaultMessage: 'Stars'},
+  Courses: {id: 'tabs.courses', defaultMessage: 'Courses'},
+  Settings: {id: 'tabs.settings', defaultMessage: 'Settings'},
+});
