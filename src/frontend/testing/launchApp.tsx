@@ -24,7 +24,8 @@ export function freshPhone() {
 
 export const phoneServices = () => createServices('https://crowds.example');
 
-export const settle = (ms = 500) =>
+/** By default, longer than a sheet that has just opened ignores taps. */
+export const settle = (ms = 700) =>
   act(() => jest.advanceTimersByTimeAsync(ms));
 
 export async function launchApp({
