@@ -1,15 +1,42 @@
 import {distanceKm, type LatLng} from './geometry';
 
 export type Waypoint = LatLng & {name: string};
+type TravelMode = 'walk' | 'transit' | 'car';
+
+/** With one stop it has no start: the map app begins wherever its user is. */
+export type Route = {stops: readonly Waypoint[]; mode: TravelMode};
+
+/** The link that opens the installed app, and the same maker's web page. */
+export type MapLinks = {app: string; web: string};
 
 const LONGEST_WALK_KM = 2;
 
-/** Transit is never asked for: the map apps drop the stops between on it. */
-function isWalk(stops: readonly Waypoint[]): boolean {
-  return stops.every(
-    (stop, index) =>
-      distanceKm(stops[index - 1] ?? stop, stop) <= LONGEST_WALK_KM,
-  );
+const MODE_WORDS = {
+  walk: {naver: 'walk', naverWeb: 'walk', kakao: 'foot', kakaoWeb: 'walk'},
+  car: {naver: 'car', naverWeb: 'car', kakao: 'car', kakaoWeb: 'car'},
+  transit: {
+    naver: 'public',
+    naverWeb: 'transit',
+    kakao: 'publictransit',
+    kakaoWeb: 'traffic',
+  },
+} satisfies Record<TravelMode, unknown>;
+
+const isWalk = (from: LatLng, to: LatLng) =>
+  distanceKm(from, to) <= LONGEST_WALK_KM;
+
+/** The user's position only chooses the mode, and is no part of the route. */
+export function routeThrough(
+  stops: readonly Waypoint[],
+  userPosition?: LatLng,
+): Route {
+  if (stops.length === 1) {
+    const near = userPosition && stops.every(to => isWalk(userPosition, to));
+    return {stops, mode: near ? 'walk' : 'transit'};
+  }
+  // Never transit: the map apps drop the stops between on it.
+  const onFoot = stops.every((to, index) => isWalk(stops[index - 1] ?? to, to));
+  return {stops, mode: onFoot ? 'walk' : 'car'};
 }
 
 function keyedStops(
@@ -20,36 +47,49 @@ function keyedStops(
 ) {
   return stops.map((stop, index) => ({
     ...stop,
-    key: index === 0 ? first : index === stops.length - 1 ? last : via(index),
+    key: index === stops.length - 1 ? last : index === 0 ? first : via(index),
   }));
 }
 
-export function naverMapLink(
-  stops: readonly Waypoint[],
-  appId: string,
-): string {
-  const query = keyedStops(stops, 's', index => `v${index}`, 'd').map(
+/** The web maps split a path on these marks even when they are percent-encoded. */
+const nameInPath = (name: string) =>
+  encodeURIComponent(name.replace(/[,/:]/g, ' '));
+
+export function naverLinks({stops, mode}: Route, appId: string): MapLinks {
+  const keyed = keyedStops(stops, 's', index => `v${index}`, 'd');
+  const query = keyed.map(
     ({key, lat, lng, name}) =>
       `${key}lat=${lat}&${key}lng=${lng}&${key}name=${encodeURIComponent(name)}`,
   );
-  return `nmap://route/${isWalk(stops) ? 'walk' : 'car'}?${query.join('&')}&appname=${encodeURIComponent(appId)}`;
+  const path = ['s', 'd', 'v'].map(
+    role =>
+      keyed
+        .filter(({key}) => key.startsWith(role))
+        .map(({name, lat, lng}) => `${lng},${lat},${nameInPath(name)},,`)
+        .join(':') || '-',
+  );
+  const {naver, naverWeb} = MODE_WORDS[mode];
+  return {
+    app: `nmap://route/${naver}?${query.join('&')}&appname=${encodeURIComponent(appId)}`,
+    web: `https://map.naver.com/p/directions/${path.join('/')}/${naverWeb}`,
+  };
 }
 
-export function kakaoMapLink(stops: readonly Waypoint[]): string {
+export function kakaoLinks({stops, mode}: Route): MapLinks {
   const query = keyedStops(
     stops,
     'sp',
     index => (index === 1 ? 'vp' : `vp${index}`),
     'ep',
   ).map(({key, lat, lng}) => `${key}=${lat},${lng}`);
-  return `kakaomap://route?${query.join('&')}&by=${isWalk(stops) ? 'foot' : 'car'}`;
-}
-
-export function kakaoWebLink(stops: readonly Waypoint[]): string {
-  // Kakao splits on commas and slashes even when they are percent-encoded.
   const path = stops.map(
-    ({name, lat, lng}) =>
-      `${encodeURIComponent(name.replace(/[,/]/g, ' '))},${lat},${lng}`,
+    ({name, lat, lng}) => `${nameInPath(name)},${lat},${lng}`,
   );
-  return `https://map.kakao.com/link/by/${isWalk(stops) ? 'walk' : 'car'}/${path.join('/')}`;
+  const {kakao, kakaoWeb} = MODE_WORDS[mode];
+  // Without a start, Kakao's web page takes no mode.
+  const action = stops.length === 1 ? 'to' : `by/${kakaoWeb}`;
+  return {
+    app: `kakaomap://route?${query.join('&')}&by=${kakao}`,
+    web: `https://map.kakao.com/link/${action}/${path.join('/')}`,
+  };
 }

@@ -30,6 +30,11 @@ const m = defineMessages({
       '{weekday} {day} {month, select, 1 {Jan} 2 {Feb} 3 {Mar} 4 {Apr} 5 {May} 6 {Jun} 7 {Jul} 8 {Aug} 9 {Sep} 10 {Oct} 11 {Nov} other {Dec}}',
   },
   dateWithYear: {id: 'time.dateWithYear', defaultMessage: '{date} {year}'},
+  spokenHour: {
+    id: 'time.spokenHour',
+    defaultMessage: '{hour}:00',
+    description: 'A whole hour as people say it. {hour} runs from 00 to 23.',
+  },
 });
 
 export function weekdayName(
@@ -39,6 +44,13 @@ export function weekdayName(
 ): string {
   return intl.formatMessage(length === 'short' ? m.weekday : m.weekdayLong, {
     day,
+  });
+}
+
+/** An hour of the day inside a sentence: "20:00", and in Korean "저녁 8시". */
+export function spokenHour(intl: IntlShape, hour: number): string {
+  return intl.formatMessage(m.spokenHour, {
+    hour: String(hour).padStart(2, '0'),
   });
 }
 

@@ -1,10 +1,12 @@
 import {useIntl} from 'react-intl';
-import type {CourseStop} from '../../../core/courses';
 import {
-  kakaoMapLink,
-  kakaoWebLink,
-  naverMapLink,
+  kakaoLinks,
+  naverLinks,
+  routeThrough,
+  type MapLinks,
 } from '../../../core/directions';
+import type {LatLng} from '../../../core/geometry';
+import {useUserPosition} from '../../hooks/useUserPosition';
 import {Button} from '../Button';
 import {ModalSheet} from '../ModalSheet';
 import {showToast} from '../../stores/toast';
@@ -25,16 +27,21 @@ export function DirectionsSheet({
   stops,
   onClose,
 }: {
-  stops: readonly CourseStop[];
+  /** One place to go to, or a course's stops in order. */
+  stops: readonly (LatLng & {nameKo: string})[];
   onClose: () => void;
 }) {
   const intl = useIntl();
+  const {position} = useUserPosition();
   // Both apps know places by their Korean names.
-  const route = stops.map(({nameKo, lat, lng}) => ({name: nameKo, lat, lng}));
+  const route = routeThrough(
+    stops.map(({nameKo, lat, lng}) => ({name: nameKo, lat, lng})),
+    position,
+  );
 
-  function open(appLink: string) {
+  function open(links: MapLinks) {
     onClose();
-    openMapApp(appLink, kakaoWebLink(route)).catch(() => showToast(m.failed));
+    openMapApp(links).catch(() => showToast(m.failed));
   }
 
   return (
@@ -44,12 +51,12 @@ export function DirectionsSheet({
       <Button
         kind="muted"
         label={intl.formatMessage(m.naver)}
-        onPress={() => open(naverMapLink(route, APP_ID))}
+        onPress={() => open(naverLinks(route, APP_ID))}
       />
       <Button
         kind="muted"
         label={intl.formatMessage(m.kakao)}
-        onPress={() => open(kakaoMapLink(route))}
+        onPress={() => open(kakaoLinks(route))}
       />
     </ModalSheet>
   );
