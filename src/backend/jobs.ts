@@ -16,15 +16,17 @@ export function createJobs(
   inventsHistory: boolean,
 ) {
   const {db, now, settings} = services;
+  let hasSwept = false;
   return {
     sweep: {
       every: settings.POLL_SECONDS * 1000,
-      run: services.sweep,
+      run: () => services.sweep().finally(() => (hasSwept = true)),
       followedBy: 'alerts',
     },
     alerts: {
       every: 5 * MINUTE,
-      run: () => evaluateAlerts(services, channel),
+      // After a restart, a briefing would otherwise be all "last seen".
+      run: async () => (hasSwept ? evaluateAlerts(services, channel) : 0),
     },
     forecasts: {
       every: 15 * MINUTE,

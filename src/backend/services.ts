@@ -1,6 +1,7 @@
 import type {Context} from './context';
 import {createCollector} from './crowds/collector';
 import {createLiveCrowds} from './crowds/liveCrowds';
+import {readMeta} from './db/queries';
 import {createForecastLoader} from './forecasts/forecastLoader';
 import {createForecastStore} from './forecasts/forecastStore';
 import {createPopulationGrid} from './grid/populationGrid';
@@ -25,8 +26,11 @@ export function createServices(
   const places = createPlaceSearch(context.areas, forecasts);
   const grid = createPopulationGrid(context, seoul, feedLog);
 
+  let id: string | null = null;
+
   return {
     ...context,
+    databaseStatus: () => ({id, lastError: null, backlog: 0}),
     feedLog,
     crowds,
     typical,
@@ -39,6 +43,7 @@ export function createServices(
 
     /** Brings memory and the database into step, whichever server runs the jobs. */
     async synchronize() {
+      id = (await readMeta(context.db, 'id')) ?? null;
       await crowds.save();
       for (const held of [crowds, typical, forecasts, places, grid, feedLog]) {
         await held.refresh();

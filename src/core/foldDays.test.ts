@@ -18,9 +18,29 @@ test('each hour goes by its own latest 12 recorded dates', () => {
     ...Array.from({length: 12}, (_, week) => dayOf(week + 2, onlyAt(19), 1)),
   ];
   const {hours, spent} = foldDays(days);
-  expect(hours[19]).toEqual({scoreSum: 72, sampleCount: 72, dayCount: 12});
-  expect(hours[9]).toEqual({scoreSum: 18, sampleCount: 6, dayCount: 1});
+  expect(hours[19]).toEqual({
+    scoreSum: 72,
+    sampleCount: 72,
+    dayCount: 12,
+    busyDayCount: 0,
+  });
+  expect(hours[9]).toEqual({
+    scoreSum: 18,
+    sampleCount: 6,
+    dayCount: 1,
+    busyDayCount: 1,
+  });
   expect(spent).toEqual([days[1]]);
+});
+
+test('a date is busy in an hour whose own mean is 2.5 or more', () => {
+  const days = [1, 2.49, 2.5, 4].map((mean, week) =>
+    dayOf(week, onlyAt(19), mean),
+  );
+  expect(foldDays(days).hours[19]).toMatchObject({
+    dayCount: 4,
+    busyDayCount: 2,
+  });
 });
 
 test('dropping the spent days changes no value, now or after more days', () => {

@@ -1,3 +1,4 @@
+import {isCalm, levelOfMean} from './levels';
 import {TYPICAL_DATES} from './typical';
 
 /** One area's recorded day; each list has a value for each of its 24 hours. */
@@ -11,6 +12,7 @@ export type HourTotal = {
   scoreSum: number;
   sampleCount: number;
   dayCount: number;
+  busyDayCount: number;
 };
 
 /**
@@ -22,6 +24,7 @@ export function foldDays<Day extends DayTotals>(days: readonly Day[]) {
     scoreSum: 0,
     sampleCount: 0,
     dayCount: 0,
+    busyDayCount: 0,
   }));
   const spent: Day[] = [];
   for (const day of [...days].sort((a, b) => (a.date < b.date ? 1 : -1))) {
@@ -29,9 +32,11 @@ export function foldDays<Day extends DayTotals>(days: readonly Day[]) {
     hours.forEach((total, hour) => {
       const samples = day.sampleCounts[hour];
       if (!samples || total.dayCount === TYPICAL_DATES) return;
-      total.scoreSum += day.scoreSums[hour] ?? 0;
+      const scoreSum = day.scoreSums[hour] ?? 0;
+      total.scoreSum += scoreSum;
       total.sampleCount += samples;
       total.dayCount += 1;
+      if (!isCalm(levelOfMean(scoreSum / samples))) total.busyDayCount += 1;
       counted = true;
     });
     if (!counted) spent.push(day);

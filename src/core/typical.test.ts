@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {EMPTY_WEEK, packWeek, typicalOf, unpackWeek} from './typical';
+import {
+  EMPTY_WEEK,
+  packBusyDays,
+  packWeek,
+  typicalOf,
+  unpackWeek,
+} from './typical';
 
 test('needs six samples, and a mean of x.5 rounds up', () => {
   expect(typicalOf(2, 5, 1)).toBeNull();
@@ -18,14 +24,18 @@ test('packing keeps every level and day count, and each mean to 0.05', () => {
     fc.property(
       scores,
       fc.integer({min: 1, max: 12}),
+      fc.nat(12),
       fc.nat(167),
-      (scores, days, slot) => {
+      (scores, days, busyDays, slot) => {
         const typical = typicalOf(
           scores.reduce((a, b) => a + b) / scores.length,
           scores.length,
           days,
+          Math.min(days, busyDays),
         );
-        const week = unpackWeek(packWeek(EMPTY_WEEK.with(slot, typical)));
+        const whole = EMPTY_WEEK.with(slot, typical);
+        const week = unpackWeek(packWeek(whole), packBusyDays(whole));
+        expect(week[slot]?.busyDayCount).toBe(typical?.busyDayCount);
         expect(week.with(slot, null)).toEqual(EMPTY_WEEK);
         expect([week[slot]?.level, week[slot]?.dayCount]).toEqual([
           typical?.level,

@@ -1,11 +1,18 @@
 import {levelOfMean, scoreOf, type Level} from './levels';
-import {HOURS_IN_WEEK, type Slot} from './seoulTime';
+import {HOURS_IN_WEEK} from './seoulTime';
+import type {CityWeek} from './wire/crowds';
 
 export const MIN_SAMPLES = 6;
 /** How many of a weekday and hour's latest recorded dates stand behind its value. */
 export const TYPICAL_DATES = 12;
 
-export type Typical = {meanScore: number; level: Level; dayCount: number};
+export type Typical = {
+  meanScore: number;
+  level: Level;
+  dayCount: number;
+  /** On how many of the `dayCount` dates this hour was busy or crowded. */
+  busyDayCount: number;
+};
 
 /** One area's values by slot; null where there is not enough data. */
 export type TypicalWeek = readonly (Typical | null)[];
@@ -23,9 +30,10 @@ export function typicalOf(
   meanScore: number,
   sampleCount: number,
   dayCount: number,
+  busyDayCount = 0,
 ): Typical | null {
   if (sampleCount < MIN_SAMPLES) return null;
-  return {meanScore, level: levelOfMean(meanScore), dayCount};
+  return {meanScore, level: levelOfMean(meanScore), dayCount, busyDayCount};
 }
 
 export function packWeek(week: TypicalWeek): PackedWeek {
@@ -37,20 +45,41 @@ export function packWeek(week: TypicalWeek): PackedWeek {
   ];
 }
 
-function unpackSlot(
-  [scores, dayCounts]: PackedWeek,
-  slot: Slot,
-): Typical | null {
-  if (scores[slot] === NOT_ENOUGH) return null;
-  const meanScore = 1 + DIGITS.indexOf(scores.charAt(slot)) / STEPS_PER_SCORE;
-  const dayCount = DIGITS.indexOf(dayCounts.charAt(slot));
-  return {meanScore, level: levelOfMean(meanScore), dayCount};
+/** A third string of 168 characters: busy-day counts. */
+export function packBusyDays(week: TypicalWeek): string {
+  return week.map(at => DIGITS[at?.busyDayCount ?? 0]).join('');
 }
 
-export function unpackWeek(packed: PackedWeek | undefined): TypicalWeek {
-  return packed
-    ? EMPTY_WEEK.map((_, at) => unpackSlot(packed, at))
-    : EMPTY_WEEK;
+export function unpackWeek(
+  packed: PackedWeek | undefined,
+  busyDays?: string,
+): TypicalWeek {
+  if (!packed) return EMPTY_WEEK;
+  const [scores, dayCounts] = packed;
+  return EMPTY_WEEK.map((_, slot) => {
+    if (scores[slot] === NOT_ENOUGH) return null;
+    const numberIn = (text: string) => DIGITS.indexOf(text.charAt(slot));
+    const meanScore = 1 + numberIn(scores) / STEPS_PER_SCORE;
+    return {
+      meanScore,
+      level: levelOfMean(meanScore),
+      dayCount: numberIn(dayCounts),
+      busyDayCount: busyDays ? numberIn(busyDays) : 0,
+    };
+  });
+}
+
+/** The week of each area in the whole-week reply. */
+export function unpackWeeks({
+  areas,
+  busyDays,
+}: Pick<CityWeek, 'areas' | 'busyDays'>): Map<string, TypicalWeek> {
+  return new Map(
+    Object.entries(areas).map(([id, packed]) => [
+      id,
+      unpackWeek(packed, busyDays[id]),
+    ]),
+  );
 }
 
 export type Comparison = 'busier' | 'usual' | 'quieter';

@@ -2,12 +2,14 @@ import {sql} from 'drizzle-orm';
 import pLimit from 'p-limit';
 import {calmedAtAfter} from '../../core/alertRules';
 import {MINUTE, seoulIso} from '../../core/seoulTime';
-import type {LiveSnapshot} from '../../core/wire/crowds';
+import {trendOf} from '../../core/trend';
+import type {AreaReading, LiveSnapshot} from '../../core/wire/crowds';
 import type {Context} from '../context';
 import {column, type Db} from '../db/queries';
 import {snapshots} from '../db/schema';
 import type {Measurement} from '../history/measurement';
 import {storeReadings} from '../history/storeReadings';
+import {createRecentReadings} from './recentReadings';
 
 type Snapshot = typeof snapshots.$inferSelect;
 
@@ -28,15 +30,13 @@ function saveSnapshots(db: Db, rows: Snapshot[]) {
     where excluded.observed_at >= snapshots.observed_at`);
 }
 
-function toWire(row: Snapshot): LiveSnapshot {
+function toWire(row: Measurement): AreaReading {
   return {
     neighborhoodId: row.neighborhoodId,
     level: row.level,
     popMin: row.popMin,
     popMax: row.popMax,
     observedAt: seoulIso(row.observedAt),
-    // Whole minutes are all that is shown, and they compress far better.
-    fetchedAt: seoulIso(row.fetchedAt - (row.fetchedAt % MINUTE)),
   };
 }
 
@@ -49,7 +49,17 @@ export function createLiveCrowds({db, areas, now, settings}: Context) {
   let version = 0;
   const inTurn = pLimit(1);
 
+  const recent = createRecentReadings(now);
+
+  const snapshotOf = (row: Snapshot): LiveSnapshot => ({
+    ...toWire(row),
+    // Whole minutes are all that is shown, and they compress far better.
+    fetchedAt: seoulIso(row.fetchedAt - (row.fetchedAt % MINUTE)),
+    trend: trendOf(row, recent.of(row.neighborhoodId)),
+  });
+
   function show(row: Snapshot) {
+    recent.add(row);
     latest.set(row.neighborhoodId, row);
     version++;
   }
@@ -70,7 +80,8 @@ export function createLiveCrowds({db, areas, now, settings}: Context) {
     version: () => version,
     calmedAt: (id: string) => latest.get(id)?.calmedAt ?? null,
     rows: () =>
-      [...areas.keys()].flatMap(id => latest.get(id) ?? []).map(toWire),
+      [...areas.keys()].flatMap(id => latest.get(id) ?? []).map(snapshotOf),
+    readingsOf: (id: string) => recent.of(id).map(toWire),
 
     /** Serves the reading at once; `save` stores it. */
     receive(measurement: Measurement) {

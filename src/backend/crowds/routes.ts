@@ -1,4 +1,4 @@
-import {packWeek} from '../../core/typical';
+import {packBusyDays, packWeek, type TypicalWeek} from '../../core/typical';
 import type {CityWeek} from '../../core/wire/crowds';
 import {API} from '../../core/wire/api';
 import {preparedPer} from '../http/preparedReply';
@@ -19,13 +19,22 @@ export function crowdRoutes(router: Router, services: Services) {
     liveReply('', crowds.version(), crowds.rows),
   );
 
-  const cityWeek = (): CityWeek => ({
-    recordingSince: typical.extent().since,
-    areas: Object.fromEntries(
+  router.read(API.readings, ({query: {neighborhoodId: id}}) => {
+    if (!areas.has(id)) throw unknownArea(404, id);
+    return liveReply(id, crowds.version(), () => crowds.readingsOf(id));
+  });
+
+  const ofEachArea = <Packed>(pack: (week: TypicalWeek) => Packed) =>
+    Object.fromEntries(
       [...areas.keys()]
         .filter(typical.has)
-        .map(id => [id, packWeek(typical.weekOf(id))]),
-    ),
+        .map(id => [id, pack(typical.weekOf(id))]),
+    );
+  const cityWeek = (): CityWeek => ({
+    recordingSince: typical.extent().since,
+    areas: ofEachArea(packWeek),
+    busyDays: ofEachArea(packBusyDays),
+    holidays: typical.holidays(),
   });
   router.read(API.patterns, ({query: {neighborhoodId: id}}) => {
     if (!id) return slowReply('week', typical.version(), cityWeek);

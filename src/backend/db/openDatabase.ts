@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {join} from 'node:path';
 import {OperatorError} from '../errors';
 import type {Settings} from '../settings';
@@ -13,6 +14,7 @@ export async function openDatabase(settings: Settings): Promise<Database> {
     : await openEmbedded(join(DATA_DIR, source));
 
   await claimMeta(database.db, 'source', source);
+  await claimMeta(database.db, 'id', randomUUID());
   const owner = await readMeta(database.db, 'source');
   if (owner === source) return database;
   await database.close();

@@ -42,6 +42,7 @@ test('a value needs 6 distinct readings from before today, and x.5 rounds up', a
       level: 'busy',
       sampleCount: 6,
       dayCount: 1,
+      busyDayCount: 1,
     },
   ]);
   const {recordingSince, areas} = await getJson(app.url, '/patterns');
@@ -116,7 +117,8 @@ describe.skipIf(!hasSharedData)('the real recording (needs ../shared)', () => {
       rows.push(...(await patternsOf(app, id)));
     }
     const expected = sharedRows('seoul/recording-typical.csv.gz');
-    const exactPart = ({meanScore, ...row}) => Object.values(row).join();
+    const exactPart = ({meanScore, busyDayCount, ...row}) =>
+      Object.values(row).join();
     expect(rows).toHaveLength(20_328);
     expect(rows.map(exactPart)).toEqual(expected.map(exactPart));
     expect(
@@ -128,7 +130,7 @@ describe.skipIf(!hasSharedData)('the real recording (needs ../shared)', () => {
     const week = await getJson(app.url, '/patterns');
     expect(
       Object.values(week.areas)
-        .flatMap(unpackWeek)
+        .flatMap(packed => unpackWeek(packed))
         .map(at => at?.level),
     ).toEqual(expected.map(row => row.level));
     expect(JSON.stringify(week).length).toBeLessThan(44_000);

@@ -10,6 +10,7 @@ import type {Context} from '../context';
 import type {Db} from '../db/queries';
 import {recordedDays} from '../db/schema';
 import {dropDayTotals, readDayTotals, type AreaDay} from './dayTotals';
+import {holidaysAt, type Holidays} from './holidays';
 
 const NO_HOURS = foldDays([]).hours;
 
@@ -43,10 +44,20 @@ export function createTypicalValues({db, now}: Pick<Context, 'db' | 'now'>) {
   }));
   const foldedCounts = new Map<string, number>();
   let extent: Status['history'] = {since: null, days: 0, readings: 0};
+  let holidays: Holidays = {
+    dates: [],
+    status: {through: null, lastError: null},
+  };
+  let holidaysDate: string | undefined;
   let version = 0;
 
   async function refresh() {
     const today = seoulDate(now());
+    if (holidaysDate !== today) {
+      holidays = await holidaysAt(now());
+      holidaysDate = today;
+      version++;
+    }
     const days = await db
       .select()
       .from(recordedDays)
@@ -76,14 +87,21 @@ export function createTypicalValues({db, now}: Pick<Context, 'db' | 'now'>) {
 
   const totalsOf = (id: string) =>
     weekdays.flatMap(({hoursByArea}) => hoursByArea.get(id) ?? NO_HOURS);
-  const typicalOfTotal = ({scoreSum, sampleCount, dayCount}: HourTotal) =>
-    typicalOf(scoreSum / sampleCount, sampleCount, dayCount);
+  const typicalOfTotal = ({
+    scoreSum,
+    sampleCount,
+    dayCount,
+    busyDayCount,
+  }: HourTotal) =>
+    typicalOf(scoreSum / sampleCount, sampleCount, dayCount, busyDayCount);
   const inTurn = pLimit(1);
 
   return {
     refresh: () => inTurn(refresh),
     version: () => version,
     extent: () => extent,
+    holidays: () => holidays.dates,
+    holidayStatus: () => holidays.status,
     has: (id: string) => weekdays.some(({hoursByArea}) => hoursByArea.has(id)),
     weekOf: (id: string): TypicalWeek => totalsOf(id).map(typicalOfTotal),
     /** A row for each hour that has a sample. */
@@ -97,6 +115,7 @@ export function createTypicalValues({db, now}: Pick<Context, 'db' | 'now'>) {
           level: typicalOfTotal(total)?.level ?? null,
           sampleCount: total.sampleCount,
           dayCount: total.dayCount,
+          busyDayCount: total.busyDayCount,
         }))
         .filter(row => row.sampleCount > 0),
   };

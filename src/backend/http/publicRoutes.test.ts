@@ -31,6 +31,7 @@ test.each([
   ['status', ''],
   ['neighborhoods', ''],
   ['snapshots', ''],
+  ['readings', '?neighborhoodId=POI007'],
   ['patterns', ''],
   ['patterns', '?neighborhoodId=POI007'],
   ['grid', '?neighborhoodId=POI007'],
@@ -118,7 +119,7 @@ describe('the sample source', () => {
 
   test('has a whole week for every area, in which offices and parks differ', async () => {
     const {areas} = await getJson(server.url, '/patterns');
-    const weeks = Object.values(areas).map(unpackWeek);
+    const weeks = Object.values(areas).map(packed => unpackWeek(packed));
     expect(weeks).toHaveLength(121);
     expect(weeks.flat().every(hour => hour?.dayCount === 9)).toBe(true);
     const [tuesday, saturday] = [2, 6].map(

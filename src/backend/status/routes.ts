@@ -6,7 +6,7 @@ import type {Services} from '../services';
 
 export function statusRoutes(
   router: Router,
-  {settings, feedLog, typical}: Services,
+  {settings, feedLog, typical, databaseStatus}: Services,
 ) {
   const replyFor = preparedPer({sharedSeconds: 0});
   router.read(API.status, () => {
@@ -19,6 +19,8 @@ export function statusRoutes(
         forecasts: feedLog.statusOf('forecasts'),
       },
       history: typical.extent(),
+      holidays: typical.holidayStatus(),
+      database: databaseStatus(),
     };
     return replyFor('', JSON.stringify(status), () => status);
   });

@@ -6,13 +6,18 @@ import {measuredBefore, type CrowdSource} from '../standIn/crowdSources';
 export function steerableCrowds(now: () => number) {
   const levels = new Map<string, Level | null>();
   const lastAnswers = new Map<string, Measurement | null>();
+  const headCounts = new Map<string, {popMin: number; popMax: number}>();
+  const thawed = new Set<string>();
+  const failing = new Set<string>();
   let frozen = false;
 
   const steer =
     (source: CrowdSource): CrowdSource =>
     async neighborhoodId => {
+      if (failing.has(neighborhoodId)) throw new Error('steered to fail');
       const last = lastAnswers.get(neighborhoodId);
-      if (frozen && last !== undefined) return last;
+      const isFrozen = frozen && !thawed.has(neighborhoodId);
+      if (isFrozen && last !== undefined) return last;
       const level = levels.get(neighborhoodId);
       let answer = level === null ? null : await source(neighborhoodId);
       if (level) {
@@ -26,6 +31,7 @@ export function steerableCrowds(now: () => number) {
           level,
         };
       }
+      answer &&= {...answer, ...headCounts.get(neighborhoodId)};
       lastAnswers.set(neighborhoodId, answer);
       return answer;
     };
@@ -33,11 +39,21 @@ export function steerableCrowds(now: () => number) {
   const controls = {
     /** Null makes the feed answer that it has no record of the area. */
     setLevel: (id: string, level: Level | null) => void levels.set(id, level),
+    setHeadCount: (id: string, popMin: number, popMax = popMin + 2000) =>
+      void headCounts.set(id, {popMin, popMax}),
     /** The feed keeps answering with the readings that it last gave. */
-    freeze: () => void (frozen = true),
+    freeze() {
+      frozen = true;
+      thawed.clear();
+    },
+    /** These areas move on while the rest stay frozen. */
+    thaw: (...ids: string[]) => ids.forEach(id => thawed.add(id)),
+    /** Calls for these areas are refused, until `mend`. */
+    fail: (...ids: string[]) => ids.forEach(id => failing.add(id)),
+    mend: () => failing.clear(),
     unfreeze: () => void (frozen = false),
     reset() {
-      levels.clear();
+      for (const steered of [levels, headCounts, failing]) steered.clear();
       frozen = false;
     },
   };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {NeighborhoodSchema} from './areas';
 import {
+  AreaReadingSchema,
   CityWeekSchema,
   GridCellSchema,
   LiveSnapshotSchema,
@@ -31,6 +32,15 @@ export const CROWD_OPERATIONS = {
     summary: 'The latest reading of each area that has one',
     access: 'public',
     reply: v.array(LiveSnapshotSchema),
+  },
+  readings: {
+    method: 'GET',
+    path: '/readings',
+    summary: "An area's readings of the last 24 hours, oldest first",
+    access: 'public',
+    query: AreaQuerySchema,
+    reply: v.array(AreaReadingSchema),
+    refusals: NO_SUCH_AREA,
   },
   patterns: {
     method: 'GET',

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {HOURS_IN_WEEK} from '../seoulTime';
+import {TRENDS} from '../trend';
 import {
   AreaIdSchema,
   CountSchema,
@@ -9,13 +10,19 @@ import {
   TimestampSchema,
 } from './fields';
 
-export const LiveSnapshotSchema = v.object({
+export const AreaReadingSchema = v.object({
   neighborhoodId: AreaIdSchema,
   level: LevelSchema,
   popMin: CountSchema,
   popMax: CountSchema,
   observedAt: TimestampSchema,
+});
+export type AreaReading = v.InferOutput<typeof AreaReadingSchema>;
+
+export const LiveSnapshotSchema = v.object({
+  ...AreaReadingSchema.entries,
   fetchedAt: TimestampSchema,
+  trend: v.optional(v.nullable(v.picklist(TRENDS)), null),
 });
 export type LiveSnapshot = v.InferOutput<typeof LiveSnapshotSchema>;
 
@@ -27,6 +34,7 @@ export const TypicalPatternSchema = v.object({
   level: v.nullable(LevelSchema),
   sampleCount: CountSchema,
   dayCount: CountSchema,
+  busyDayCount: CountSchema,
 });
 export type TypicalPattern = v.InferOutput<typeof TypicalPatternSchema>;
 
@@ -36,6 +44,10 @@ const SlotsSchema = v.pipe(v.string(), v.length(HOURS_IN_WEEK));
 export const CityWeekSchema = v.object({
   recordingSince: v.nullable(DateSchema),
   areas: v.record(v.string(), v.tuple([SlotsSchema, SlotsSchema])),
+  /** Packed by `packBusyDays`, for the same areas. */
+  busyDays: v.optional(v.record(v.string(), SlotsSchema), {}),
+  /** Public holidays from yesterday on, in order, weekends' included. */
+  holidays: v.optional(v.array(DateSchema), []),
 });
 export type CityWeek = v.InferOutput<typeof CityWeekSchema>;
 

@@ -23,5 +23,23 @@ export const StatusSchema = v.object({
     days: CountSchema,
     readings: CountSchema,
   }),
+  holidays: v.optional(
+    v.object({
+      /** The last date whose holidays are known. */
+      through: v.nullable(DateSchema),
+      lastError: v.nullable(v.string()),
+    }),
+    {through: null, lastError: null},
+  ),
+  database: v.optional(
+    v.object({
+      /** Changes when the database is a new one, which holds nothing of any device. */
+      id: v.nullable(v.string()),
+      lastError: v.nullable(v.string()),
+      /** Readings that wait in memory to be stored. */
+      backlog: CountSchema,
+    }),
+    {id: null, lastError: null, backlog: 0},
+  ),
 });
 export type Status = v.InferOutput<typeof StatusSchema>;
