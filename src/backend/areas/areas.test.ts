@@ -28,6 +28,25 @@ test('without a file, each area is a round outline of its true size', async () =
   }
 });
 
+test('every area has short names of its own, a kind and a rank', async () => {
+  const areas = await load(undefined);
+  for (const field of ['shortName', 'shortNameKo', 'fame']) {
+    expect(new Set(areas.map(area => area[field])).size).toBe(areas.length);
+  }
+  for (const {shortName, shortNameKo, category, fame} of areas) {
+    expect(shortName).toMatch(/^[ -~]{3,21}$/);
+    expect(shortNameKo.length).toBeLessThanOrEqual(10);
+    expect(category).not.toBeNull();
+    expect(fame).toBeLessThanOrEqual(areas.length);
+  }
+  expect(areas.find(({id}) => id === 'POI008')).toMatchObject({
+    name: 'Gyeongbokgung Palace',
+    shortName: 'Gyeongbokgung',
+    category: 'palace',
+    gate: {closedWeekdays: [2]},
+  });
+});
+
 test('an area that the table lacks goes by its Korean name and the nearest district', async () => {
   const rings = [squareAround(37.5, 127.06), squareAround(37.5, 127.07, 0.004)];
   const path = await writeBoundaryZip(await tempDir(), [

@@ -9,7 +9,7 @@ import {
   type LatLng,
   type Shape,
 } from '../../core/geometry';
-import type {Neighborhood} from '../../core/wire/areas';
+import {UNRANKED, type Neighborhood} from '../../core/wire/areas';
 import {OperatorError} from '../errors';
 import type {Settings} from '../settings';
 import {
@@ -19,6 +19,7 @@ import {
   type Boundary,
 } from './boundaryFile';
 import {AREA_FACTS, type AreaFact} from './facts';
+import {AREA_PROFILES} from './profiles';
 
 /** The city's current list, by id. */
 export type Areas = ReadonlyMap<string, Neighborhood>;
@@ -59,6 +60,13 @@ function neighborhoodOf({id, nameKo, shape}: Boundary): Neighborhood {
     id,
     name: fact?.name ?? nameKo,
     nameKo,
+    ...(AREA_PROFILES.get(id) ?? {
+      shortName: nameKo,
+      shortNameKo: nameKo,
+      category: null,
+      gate: null,
+      fame: UNRANKED,
+    }),
     district: district.name,
     districtKo: district.nameKo,
     areaM2: Math.round(area(shape)),
