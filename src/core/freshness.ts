@@ -15,17 +15,22 @@ export type Reading = {
   stale: boolean;
 };
 
+/** The time that most have reached: a few that lag or run ahead do not move it. */
+function middleOf(times: number[]): number {
+  return times.sort((a, b) => a - b)[Math.floor(times.length / 2)] ?? NaN;
+}
+
 /** The readings worth showing, by area. An area left out has "No data". */
 export function currentReadings(
   snapshots: readonly LiveSnapshot[],
   now: number,
 ): Map<string, Reading> {
-  const newest = Math.max(...snapshots.map(row => Date.parse(row.observedAt)));
+  const mostOthers = middleOf(snapshots.map(row => Date.parse(row.observedAt)));
   const readings = new Map<string, Reading>();
   for (const {neighborhoodId, level, popMin, popMax, ...times} of snapshots) {
     const observedAt = Date.parse(times.observedAt);
     const fetchedAt = Date.parse(times.fetchedAt);
-    if (newest - observedAt > MEASUREMENT_GOES_STALE) continue;
+    if (mostOthers - observedAt > MEASUREMENT_GOES_STALE) continue;
     readings.set(neighborhoodId, {
       level,
       popMin,
@@ -47,16 +52,25 @@ export function freshLevel(
   return reading?.stale ? undefined : reading?.level;
 }
 
-export type FeedAge = {updatedAt: number; measuredAt: number; delayed: boolean};
+export type FeedAge = {
+  /** The last fetch, unless the feed had frozen by then and it brought nothing new. */
+  updatedAt: number;
+  measuredAt: number;
+  /** Most readings are stale. */
+  delayed: boolean;
+};
 
 export function feedAge(
   readings: ReadonlyMap<string, Reading>,
 ): FeedAge | null {
   const all = [...readings.values()];
   if (all.length === 0) return null;
+  const fetchedAt = Math.max(...all.map(reading => reading.fetchedAt));
+  const measuredAt = middleOf(all.map(reading => reading.observedAt));
   return {
-    updatedAt: Math.max(...all.map(reading => reading.fetchedAt)),
-    measuredAt: Math.max(...all.map(reading => reading.observedAt)),
-    delayed: all.every(reading => reading.stale),
+    updatedAt:
+      fetchedAt - measuredAt > MEASUREMENT_GOES_STALE ? measuredAt : fetchedAt,
+    measuredAt,
+    delayed: all.filter(reading => reading.stale).length > all.length / 2,
   };
 }

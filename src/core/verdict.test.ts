@@ -17,7 +17,7 @@ function verdictOf(level, nextHours, now = NOW) {
       dayCount: 1,
     };
   });
-  return verdictFor({level, stale: false}, week, now);
+  return verdictFor({level, stale: false, observedAt: now}, week, now);
 }
 
 test.each([

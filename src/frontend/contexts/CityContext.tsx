@@ -1,7 +1,10 @@
 import {createContext, use, useMemo, type ReactNode} from 'react';
 import {currentReadings, type Reading} from '../../core/freshness';
-import {slotAt, type Slot} from '../../core/seoulTime';
+import {weekAround, type Holidays} from '../../core/holidays';
+import {slotAt, startOfSeoulDay, type Slot} from '../../core/seoulTime';
 import {EMPTY_WEEK, unpackWeek, type TypicalWeek} from '../../core/typical';
+import {isUnusual} from '../../core/verdict';
+import type {CityWeek} from '../../core/wire/crowds';
 import type {Source} from '../../core/wire/status';
 import {
   useCityWeek,
@@ -9,14 +12,24 @@ import {
   useSnapshots,
   useStatus,
 } from '../hooks/api/crowds';
+import {useLoad} from '../hooks/api/useLoad';
 import {useMinuteClock} from '../hooks/useMinuteClock';
 import {toAreas, type Area} from '../lib/area';
+import type {Load} from '../lib/load';
 
 export type City = {
   areas: Area[];
   areasById: ReadonlyMap<string, Area>;
   readings: ReadonlyMap<string, Reading>;
+  readingsLoad: Load;
+  /** Where the crowd is far above what is usual. */
+  unusualIds: ReadonlySet<string>;
+  /** The rows as they were recorded. */
   weekOf: (areaId: string) => TypicalWeek;
+  /** The rows that stand for yesterday, today and tomorrow: Sunday's on a weekday holiday. */
+  weekAroundNowOf: (areaId: string) => TypicalWeek;
+  weekLoad: Load;
+  holidays: Holidays;
   /** Undefined until the week has been loaded, and null while nothing is recorded. */
   recordingSince: string | null | undefined;
   source: Source | undefined;
@@ -33,43 +46,79 @@ export function useCity(): City {
   return city;
 }
 
+function historyOf(cityWeek: CityWeek | undefined, today: number) {
+  const holidays = new Set<string>(cityWeek?.holidays);
+  const aroundNow = weekAround(today, holidays);
+  const weeks = new Map(
+    Object.entries(cityWeek?.areas ?? {}).map(([id, packed]) => {
+      const recorded = unpackWeek(packed);
+      return [id, {recorded, aroundNow: aroundNow(recorded)}];
+    }),
+  );
+  return {
+    weekOf: (id: string) => weeks.get(id)?.recorded ?? EMPTY_WEEK,
+    weekAroundNowOf: (id: string) => weeks.get(id)?.aroundNow ?? EMPTY_WEEK,
+    holidays,
+    recordingSince: cityWeek?.recordingSince,
+  };
+}
+
 /** Derives the city's state once for every screen, so that a slider step only looks values up. */
 export function CityProvider({children}: {children: ReactNode}) {
-  const neighborhoods = useNeighborhoods().data;
-  const snapshots = useSnapshots().data;
-  const cityWeek = useCityWeek().data;
   const {source, approximateOutlines = false} = useStatus().data ?? {};
+  const listed = useNeighborhoods().data;
+  // Nothing is shown until it is known whether it needs the label of a sample.
+  const neighborhoods = source && listed;
+  const snapshots = useSnapshots();
+  const cityWeek = useCityWeek();
+  const readingsLoad = useLoad(snapshots);
+  const weekLoad = useLoad(cityWeek);
   const now = useMinuteClock();
+  const today = startOfSeoulDay(now);
 
   const shapes = useMemo(() => {
     const areas = toAreas(neighborhoods ?? []);
     return {areas, areasById: new Map(areas.map(area => [area.id, area]))};
   }, [neighborhoods]);
 
-  const history = useMemo(() => {
-    const weeks = new Map(
-      Object.entries(cityWeek?.areas ?? {}).map(([id, packed]) => [
-        id,
-        unpackWeek(packed),
-      ]),
+  const history = useMemo(
+    () => historyOf(cityWeek.data, today),
+    [cityWeek.data, today],
+  );
+
+  const live = useMemo(() => {
+    const readings = currentReadings(snapshots.data ?? [], now);
+    const unusual = [...readings].filter(([id, reading]) =>
+      isUnusual(reading, history.weekAroundNowOf(id)),
     );
     return {
-      weekOf: (id: string) => weeks.get(id) ?? EMPTY_WEEK,
-      recordingSince: cityWeek?.recordingSince,
+      readings,
+      unusualIds: new Set(unusual.map(([id]) => id)),
+      now,
+      nowSlot: slotAt(now),
     };
-  }, [cityWeek]);
+  }, [snapshots.data, history, now]);
 
   const city = useMemo(
     () => ({
       ...shapes,
       ...history,
-      readings: currentReadings(snapshots ?? [], now),
+      ...live,
+      readingsLoad,
+      weekLoad,
       source,
       approximateOutlines,
-      now,
-      nowSlot: slotAt(now),
     }),
-    [shapes, history, snapshots, source, approximateOutlines, now],
+    [
+      shapes,
+      history,
+      live,
+      readingsLoad,
+      weekLoad,
+      source,
+      approximateOutlines,
+    ],
   );
+
   return <CityContext value={city}>{children}</CityContext>;
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type {Operation, PartOf} from '../../core/wire/operation';
 import {DEVICE_HEADER} from '../../core/wire/device';
 import {ApiRefusal, ServerUnreachable} from '../lib/failures';
-import type {Resource} from './resources';
+import {STATUS, type Resource} from './resources';
 
 /** Past this a server counts as unreachable, and the cache is shown. */
 const TIMEOUT = 8000;
@@ -30,7 +30,10 @@ async function exchange(url: string, init: RequestInit) {
   }
 }
 
-export function createApiClient(baseUrl: string) {
+export function createApiClient(
+  baseUrl: string,
+  onServerTime: (time: number) => void,
+) {
   async function request(path: string, init: RequestInit) {
     const {reply, text} = await exchange(baseUrl + path, init);
     if (reply.ok || reply.status === NOT_MODIFIED) return {reply, text};
@@ -51,6 +54,9 @@ export function createApiClient(baseUrl: string) {
       if (held?.etag) headers['If-None-Match'] = held.etag;
       if (deviceId) headers[DEVICE_HEADER] = deviceId;
       const {reply, text} = await request(path, {headers});
+      // No cache may keep this one, so its date is the present.
+      const date = path === STATUS.path && reply.headers.get('Date');
+      if (date) onServerTime(Date.parse(date));
       if (held && reply.status === NOT_MODIFIED) return held;
       return {
         data: v.parse(schema, JSON.parse(text)),

@@ -6,6 +6,7 @@ import {notifier} from '../platform/notifier';
 import type {PushChannel} from './pushChannel';
 import {createQueryClient} from './queryClient';
 import {createReplies, type Replies} from './replies';
+import {createServerClock} from './serverClock';
 import {createServerSync} from './serverSync';
 
 export type Services = {
@@ -18,7 +19,8 @@ export type Services = {
 };
 
 export function createServices(serverUrl: string): Services {
-  const api = createApiClient(serverUrl);
+  const clock = createServerClock();
+  const api = createApiClient(serverUrl, clock.hear);
   const queryClient = createQueryClient();
   const push = createLocalPushChannel(api, notifier);
   return {
@@ -27,7 +29,7 @@ export function createServices(serverUrl: string): Services {
     replies: createReplies(api, queryClient),
     push,
     sync: createServerSync(api, push),
-    clock: () => Date.now(),
+    clock: clock.now,
   };
 }
 

@@ -1,23 +1,14 @@
 import {type IntlShape} from 'react-intl';
 import type {Reading} from '../../core/freshness';
-import type {ForecastLevel, Level} from '../../core/levels';
+import type {Level} from '../../core/levels';
 import {hourLabel, hourOf, weekdayOf, type Slot} from '../../core/seoulTime';
 import {compareWithUsual, type Typical} from '../../core/typical';
 import type {Verdict} from '../../core/verdict';
-import type {Source} from '../../core/wire/status';
+import {levelWord} from '../../core/wording/levelWords';
 import {defineMessages} from './defineMessages';
 import {momentText, weekdayName} from './timeWords';
 
-const levels = defineMessages({
-  quiet: {id: 'level.quiet', defaultMessage: 'Quiet'},
-  normal: {id: 'level.normal', defaultMessage: 'Normal'},
-  busy: {id: 'level.busy', defaultMessage: 'Busy'},
-  crowded: {id: 'level.crowded', defaultMessage: 'Crowded'},
-  none: {id: 'level.none', defaultMessage: 'No data'},
-  low: {id: 'level.low', defaultMessage: 'Low'},
-  medium: {id: 'level.medium', defaultMessage: 'Medium'},
-  high: {id: 'level.high', defaultMessage: 'High'},
-});
+export {levelWord, sourceText} from '../../core/wording/levelWords';
 
 const verdicts = defineMessages({
   good: {id: 'verdict.good', defaultMessage: 'Good time to go'},
@@ -31,7 +22,12 @@ const verdicts = defineMessages({
   },
   busyFrom: {
     id: 'verdict.busyFrom',
-    defaultMessage: 'Busy for a while from {hour}',
+    defaultMessage: 'Calm now — usually busy from {hour}',
+  },
+  unusual: {
+    id: 'verdict.unusual',
+    defaultMessage:
+      'Unusually {level, select, busy {busy} other {crowded}} now',
   },
   unknownLater: {
     id: 'verdict.unknownLater',
@@ -58,19 +54,7 @@ const m = defineMessages({
     id: 'crowd.headCount',
     defaultMessage: '{range} people · measured {time}',
   },
-  sample: {id: 'source.sample', defaultMessage: 'Sample data'},
-  recording: {
-    id: 'source.recording',
-    defaultMessage: 'Replay of recorded data',
-  },
 });
-
-export function levelWord(
-  intl: IntlShape,
-  level: Level | ForecastLevel | undefined,
-): string {
-  return intl.formatMessage(levels[level ?? 'none']);
-}
 
 export function verdictText(
   intl: IntlShape,
@@ -89,6 +73,8 @@ export function verdictText(
       return intl.formatMessage(verdicts.unknownLater, {
         level: levelWord(intl, verdict.level),
       });
+    case 'unusual':
+      return intl.formatMessage(verdicts.unusual, {level: verdict.level});
     case 'lastSeen':
       return lastSeenText(intl, verdict, now);
     default:
@@ -161,14 +147,4 @@ export function recordedText(
   if (!typical) return usual;
   const weekday = weekdayName(intl, weekdayOf(slot), 'long');
   return `${usual} · ${intl.formatMessage(m.recorded, {count: typical.dayCount, weekday})}`;
-}
-
-/** The label of values that are not live. Grids and forecasts are never replayed. */
-export function sourceText(
-  intl: IntlShape,
-  source: Source | undefined,
-  values: 'crowds' | 'other' = 'crowds',
-): string | null {
-  if (!source || source === 'live') return null;
-  return intl.formatMessage(values === 'crowds' ? m[source] : m.sample);
 }

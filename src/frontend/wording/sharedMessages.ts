@@ -27,6 +27,24 @@ export const sharedMessages = defineMessages({
     id: 'shared.unreachable',
     defaultMessage: 'Can’t reach the server. Check your connection.',
   },
+  readingsFailed: {
+    id: 'shared.readingsFailed',
+    defaultMessage: 'Couldn’t load the current levels.',
+  },
+  weekFailed: {
+    id: 'shared.weekFailed',
+    defaultMessage: 'Couldn’t load the typical levels.',
+  },
+  holiday: {
+    id: 'shared.holiday',
+    defaultMessage: 'Public holiday — going by Sundays',
+    description:
+      'On a weekday holiday, typical levels are those recorded on Sundays',
+  },
+  mayBeClosed: {
+    id: 'shared.mayBeClosed',
+    defaultMessage: 'May be closed — check opening hours',
+  },
   updated: {id: 'shared.updated', defaultMessage: 'Updated {time}'},
 });
 

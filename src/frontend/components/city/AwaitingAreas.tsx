@@ -1,7 +1,9 @@
-import {useNeighborhoods} from '../../hooks/api/crowds';
+import {useNeighborhoods, useStatus} from '../../hooks/api/crowds';
 import {useRefresh} from '../../hooks/useFeed';
 import {Awaiting} from '../Awaiting';
 
 export function AwaitingAreas() {
-  return <Awaiting error={useNeighborhoods().error} onRetry={useRefresh()} />;
+  const areasError = useNeighborhoods().error;
+ const statusError = useStatus().error;
+  return <Awaiting error={areasError ?? statusError} onRetry={useRefresh()} />;
 }
