@@ -1,5 +1,6 @@
 import type {Level} from './levels';
 import {MINUTE} from './seoulTime';
+import type {Trend} from './trend';
 import type {LiveSnapshot} from './wire/crowds';
 
 const FETCH_GOES_STALE = 15 * MINUTE;
@@ -13,6 +14,8 @@ export type Reading = {
   observedAt: number;
   fetchedAt: number;
   stale: boolean;
+  /** Null when stale, as well as when it is not known. */
+  trend: Trend | null;
 };
 
 /** The time that most have reached: a few that lag or run ahead do not move it. */
@@ -27,19 +30,19 @@ export function currentReadings(
 ): Map<string, Reading> {
   const mostOthers = middleOf(snapshots.map(row => Date.parse(row.observedAt)));
   const readings = new Map<string, Reading>();
-  for (const {neighborhoodId, level, popMin, popMax, ...times} of snapshots) {
-    const observedAt = Date.parse(times.observedAt);
-    const fetchedAt = Date.parse(times.fetchedAt);
+  for (const {neighborhoodId, trend, ...row} of snapshots) {
+    const observedAt = Date.parse(row.observedAt);
+    const fetchedAt = Date.parse(row.fetchedAt);
     if (mostOthers - observedAt > MEASUREMENT_GOES_STALE) continue;
+    const stale =
+      now - fetchedAt > FETCH_GOES_STALE ||
+      now - observedAt > MEASUREMENT_GOES_STALE;
     readings.set(neighborhoodId, {
-      level,
-      popMin,
-      popMax,
+      ...row,
       observedAt,
       fetchedAt,
-      stale:
-        now - fetchedAt > FETCH_GOES_STALE ||
-        now - observedAt > MEASUREMENT_GOES_STALE,
+      stale,
+      trend: stale ? null : trend,
     });
   }
   return readings;

@@ -1,7 +1,5 @@
 import {hourOf, weekdayOf, type Slot} from './seoulTime';
-
-/** An area that lies wholly behind gates. 0 is Sunday. */
-export type Gate = {closedWeekday: number | null};
+import type {Gate} from './wire/areas';
 
 /** We state no opening hours: these are only the hours that all such places share. */
 export const GATE_HOURS = {from: 9, until: 17};
@@ -12,6 +10,6 @@ export function mayBeClosed(gate: Gate | null, slot: Slot): boolean {
   return (
     hour < GATE_HOURS.from ||
     hour >= GATE_HOURS.until ||
-    weekdayOf(slot) === gate.closedWeekday
+    gate.closedWeekdays.includes(weekdayOf(slot))
   );
 }

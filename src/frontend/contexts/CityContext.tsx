@@ -2,7 +2,7 @@ import {createContext, use, useMemo, type ReactNode} from 'react';
 import {currentReadings, type Reading} from '../../core/freshness';
 import {weekAround, type Holidays} from '../../core/holidays';
 import {slotAt, startOfSeoulDay, type Slot} from '../../core/seoulTime';
-import {EMPTY_WEEK, unpackWeek, type TypicalWeek} from '../../core/typical';
+import {EMPTY_WEEK, unpackWeeks, type TypicalWeek} from '../../core/typical';
 import {isUnusual} from '../../core/verdict';
 import type {CityWeek} from '../../core/wire/crowds';
 import type {Source} from '../../core/wire/status';
@@ -49,15 +49,13 @@ export function useCity(): City {
 function historyOf(cityWeek: CityWeek | undefined, today: number) {
   const holidays = new Set<string>(cityWeek?.holidays);
   const aroundNow = weekAround(today, holidays);
-  const weeks = new Map(
-    Object.entries(cityWeek?.areas ?? {}).map(([id, packed]) => {
-      const recorded = unpackWeek(packed);
-      return [id, {recorded, aroundNow: aroundNow(recorded)}];
-    }),
+  const recorded = cityWeek && unpackWeeks(cityWeek);
+  const current = new Map(
+    [...(recorded ?? [])].map(([id, week]) => [id, aroundNow(week)]),
   );
   return {
-    weekOf: (id: string) => weeks.get(id)?.recorded ?? EMPTY_WEEK,
-    weekAroundNowOf: (id: string) => weeks.get(id)?.aroundNow ?? EMPTY_WEEK,
+    weekOf: (id: string) => recorded?.get(id) ?? EMPTY_WEEK,
+    weekAroundNowOf: (id: string) => current.get(id) ?? EMPTY_WEEK,
     holidays,
     recordingSince: cityWeek?.recordingSince,
   };

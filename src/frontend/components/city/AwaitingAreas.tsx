@@ -4,6 +4,6 @@ import {Awaiting} from '../Awaiting';
 
 export function AwaitingAreas() {
   const areasError = useNeighborhoods().error;
- const statusError = useStatus().error;
+  const statusError = useStatus().error;
   return <Awaiting error={areasError ?? statusError} onRetry={useRefresh()} />;
 }
