@@ -1,6 +1,6 @@
 import {REGIONS} from '../../core/regions';
 import {searchKey} from '../../core/search';
-import type {Place} from '../../core/wire/outings';
+import type {FoundPlace as Place} from '../../core/wire/places';
 import type {Areas} from '../areas/loadAreas';
 import type {ForecastStore} from '../forecasts/forecastStore';
 
@@ -28,6 +28,8 @@ function indexOf(areas: Areas, forecasts: ForecastStore): Entry[] {
       locality: area.district,
       localityKo: area.districtKo,
       regionCode: null,
+      rough: false,
+      foundBy: null,
       ...area.centroid,
     }),
   );
@@ -42,6 +44,8 @@ function indexOf(areas: Areas, forecasts: ForecastStore): Entry[] {
         locality: region.name,
         localityKo: region.nameKo,
         regionCode: region.code,
+        rough: false,
+        foundBy: null,
         ...place,
       };
       return entryOf(site, region.province, region.provinceKo);
