@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {CITY_HALL, type LatLng} from '../../core/geometry';
-import {weekdayOf, type Slot} from '../../core/seoulTime';
+import {HOURS_IN_WEEK, weekdayOf, type Slot} from '../../core/seoulTime';
 
 /** "next" is the next 24 hours; a number is a weekday, with 0 for Sunday. */
 export type Day = 'next' | number;
@@ -8,10 +8,26 @@ export type Day = 'next' | number;
 /** The hour itself is kept, not the thumb's place, so that passing time cannot move it. */
 export type TimeChoice = {day: Day; slot: Slot | null};
 
+export const NOW: TimeChoice = {day: 'next', slot: null};
+
+/** How far ahead the choice is, while it is one of the next 24 hours. */
+export function hoursAheadIn(
+  {day, slot}: TimeChoice,
+  nowSlot: Slot,
+): number | undefined {
+  if (day !== 'next' || slot === null) return undefined;
+  const ahead = (slot - nowSlot + HOURS_IN_WEEK) % HOURS_IN_WEEK;
+  return ahead >= 1 && ahead <= 24 ? ahead : undefined;
+}
+
 export type Focus =
   {kind: 'city'} | {kind: 'area'; id: string} | {kind: 'point'; center: LatLng};
 
 type MapView = TimeChoice & {
+  /** The choice as the sheets show it, which lags behind a dragged thumb. */
+  followed: TimeChoice;
+  /** Only a day was picked, so Play starts at its beginning. */
+  wholeDay: boolean;
   playing: boolean;
   selectedId: string | null;
   /** Every area at the point that was tapped. */
@@ -19,35 +35,61 @@ type MapView = TimeChoice & {
   /** What the map keeps in sight, until the user moves it. */
   focus: Focus | null;
   middle: LatLng;
+  /** The user is going through the strip's places, so the strip keeps them. */
+  comparing: boolean;
 };
 
 /** What the map shows. It outlives a visit to another screen, but not the app. */
 export const useMapView = create<MapView>(() => ({
-  day: 'next',
-  slot: null,
+  ...NOW,
+  followed: NOW,
+  wholeDay: false,
   playing: false,
   selectedId: null,
   idsAtPoint: [],
   focus: {kind: 'city'},
   middle: CITY_HALL,
+  comparing: false,
 }));
 
 const set = useMapView.setState;
 
+/** Longer than a frame, so that a step on every frame renders no sheet. */
+const FOLLOW_AFTER_MS = 40;
+let following: ReturnType<typeof setTimeout> | undefined;
+
+function choose(
+  choice: TimeChoice,
+  how?: Partial<Pick<MapView, 'wholeDay' | 'playing' | 'followed'>>,
+) {
+  clearTimeout(following);
+  set({...choice, followed: choice, wholeDay: false, playing: false, ...how});
+}
+
+function select(id: string, idsAtPoint: string[], comparing: boolean) {
+  set({selectedId: id, idsAtPoint, focus: {kind: 'area', id}, comparing});
+}
+
 export const mapViewActions = {
-  chooseTime: (choice: TimeChoice) => set({...choice, playing: false}),
-  showSlot: (slot: Slot) => set({day: weekdayOf(slot), slot, playing: false}),
-  returnToNow: () => set({day: 'next', slot: null, playing: false}),
-  playAt: (choice: TimeChoice) => set({...choice, playing: true}),
+  chooseTime: (choice: TimeChoice) => choose(choice),
+  chooseDay: (choice: TimeChoice) => choose(choice, {wholeDay: true}),
+  dragTo(choice: TimeChoice) {
+    choose(choice, {followed: useMapView.getState().followed});
+    following = setTimeout(() => set({followed: choice}), FOLLOW_AFTER_MS);
+  },
+  showSlot: (slot: Slot) => choose({day: weekdayOf(slot), slot}),
+  returnToNow: () => choose(NOW),
+  playAt: (choice: TimeChoice) => choose(choice, {playing: true}),
   stopPlaying: () => set({playing: false}),
-  select: (id: string, idsAtPoint: string[]) =>
-    set({selectedId: id, idsAtPoint, focus: {kind: 'area', id}}),
+  select: (id: string, idsAtPoint: string[]) => select(id, idsAtPoint, false),
+  compare: (id: string, idsAtPoint: string[]) => select(id, idsAtPoint, true),
   deselect: () =>
     set(({focus}) => ({
       selectedId: null,
       focus: focus?.kind === 'area' ? null : focus,
     })),
-  look: (focus: Focus) => set({focus}),
-  releaseFocus: () => set({focus: null}),
-  settleAt: (middle: LatLng) => set({middle}),
+  look: (focus: Focus) => set({focus, comparing: false}),
+  releaseFocus: () => set({focus: null, comparing: false}),
+  settleAt: (middle: LatLng) =>
+    set(view => (view.comparing ? view : {middle})),
 };
