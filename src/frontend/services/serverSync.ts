@@ -44,7 +44,11 @@ export function createServerSync(api: ApiClient, push: PushChannel) {
     if (signature === sentSettings && !unsent) return;
     if (signature !== sentSettings)
       await api.write(API.putDevice, id, settings);
-    await api.write(API.putStars, id, stars);
+    await api.write(
+      API.putStars,
+      id,
+      stars.map(({names, ...star}) => star),
+    );
     sentSettings = signature;
     starActions.markSent(stars);
   }

@@ -2,11 +2,27 @@ import {Platform} from 'react-native';
 import {createMMKV} from 'react-native-mmkv';
 import * as v from 'valibot';
 import {create} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {logFailure} from '../platform/failureLog';
+import {defineMessages} from '../../core/wording/defineMessages';
+import {showToast} from './toast';
+
+const m = defineMessages({
+  unsaved: {
+    id: 'storage.unsaved',
+    defaultMessage: 'That couldn’t be saved. Free some storage and try again.',
+    description: 'The device’s storage refused a change that the user made',
+  },
+});
 
 const storage = createMMKV({id: 'user'});
 
 type Stored = Record<string, unknown>;
+
+const EntrySchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({state: v.looseObject({}), version: v.fallback(v.number(), 1)}),
+);
 
 /** Where a store is kept, and how its earlier shapes are brought up to date. */
 export type StoredFormat = {
@@ -28,36 +44,71 @@ export function listOf<T>(item: v.GenericSchema<T>) {
 
 /** Each field has a fallback, which is both its first value and its repair. */
 export function createStoredState<Fields extends v.ObjectEntries>(
-  {key: name, migrations}: StoredFormat,
+  {key, migrations}: StoredFormat,
   fields: Fields,
 ) {
   const schema = v.object(fields);
-  const salvage = (stored: unknown) => v.parse(schema, {...(stored as object)});
-  const store = create(
-    persist(() => salvage({}), {
-      name,
-      version: migrations.length + 1,
-      migrate: (stored, version) =>
-        salvage(
-          migrations
-            .slice(Math.max(0, version - 1))
-            .reduce((state, upgrade) => upgrade(state), stored as Stored),
-        ),
-      merge: (stored, first) => salvage({...first, ...(stored as object)}),
-      storage: createJSONStorage(() => ({
-        getItem: key => storage.getString(key) ?? null,
-        setItem: (key, value) => storage.set(key, value),
-        removeItem: key => void storage.remove(key),
-      })),
-    }),
-  );
+  type State = v.InferOutput<typeof schema>;
+  type Change = Partial<State> | ((state: State) => Partial<State>);
 
+  const store = create<State>(() => v.parse(schema, {}));
+  const {getState, setState: show} = store;
+
+  function load() {
+    const entry = v.safeParse(EntrySchema, storage.getString(key));
+    if (!entry.success) return;
+    const {state, version} = entry.output;
+    const upgraded = migrations
+      .slice(Math.max(0, version - 1))
+      .reduce<Stored>((older, upgrade) => upgrade(older), state);
+    show(v.parse(schema, {...getState(), ...upgraded}));
+  }
+
+  const write = (state: State) =>
+    storage.set(key, JSON.stringify({state, version: migrations.length + 1}));
+
+  const after = (change: Change): State => ({
+    ...getState(),
+    ...(typeof change === 'function' ? change(getState()) : change),
+  });
+
+  load();
   // A browser tab that missed another's change would write over it.
   if (Platform.OS === 'web') {
     window.addEventListener(
       'storage',
-      ({key}) => key?.endsWith(name) && store.persist.rehydrate(),
+      event => event.key?.endsWith(key) && load(),
     );
   }
-  return store;
+
+  return Object.assign(store, {
+    /** Throws if the change cannot be stored, and then nothing has changed. */
+    setState(change: Change) {
+      const state = after(change);
+      write(state);
+      show(state);
+    },
+    /** For the app's own bookkeeping, which must hold even while storage is full. */
+    note(change: Change) {
+      const state = after(change);
+      try {
+        write(state);
+      } catch (error) {
+        logFailure(`Saving ${key}`, error);
+      }
+      show(state);
+    },
+  });
+}
+
+/** Makes a change that the user asked for. If it cannot be stored, says so and gives false. */
+export function orTellUnsaved(change: () => void): boolean {
+  try {
+    change();
+    return true;
+  } catch (error) {
+    logFailure('Saving', error);
+    showToast(m.unsaved);
+    return false;
+  }
 }

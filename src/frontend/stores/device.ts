@@ -16,8 +16,14 @@ export const useDevice = createStoredState(
   },
 );
 
-// Writes a new id down at once, before anything is sent under it.
-useDevice.setState({});
+// At once, so that a second browser tab does not make up an id of its own.
+useDevice.note({});
+
+/** Throws unless the id is stored: what is sent under a lost id could never be deleted. */
+export function storedDeviceId(): string {
+  useDevice.setState({});
+  return useDevice.getState().id;
+}
 
 export const deviceActions = {
   startAfresh: () =>
@@ -27,11 +33,11 @@ export const deviceActions = {
       shownMessageIds: [],
     })),
   confirmDeleted: (id: string) =>
-    useDevice.setState(({idsToDelete}) => ({
+    useDevice.note(({idsToDelete}) => ({
       idsToDelete: idsToDelete.filter(each => each !== id),
     })),
   markShown: (messageId: string) =>
-    useDevice.setState(({shownMessageIds}) => ({
+    useDevice.note(({shownMessageIds}) => ({
       shownMessageIds: [...shownMessageIds, messageId].slice(-SHOWN_IDS_KEPT),
     })),
 };

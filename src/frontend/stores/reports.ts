@@ -47,7 +47,7 @@ export const reportActions = {
     return id;
   },
   settle: (id: string, status: 'sent' | 'rejected', tooSoon = false) =>
-    useReports.setState(({reports}) => ({
+    useReports.note(({reports}) => ({
       reports: reports.map(report =>
         report.id === id ? {...report, status, tooSoon} : report,
       ),

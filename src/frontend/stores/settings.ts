@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import {LANGUAGES, type Language} from '../../core/wire/device';
 import {MAX_TEXT_SCALE} from '../lib/theme';
 import {chooseLanguage, intlFor} from '../wording/intl';
-import {createStoredState} from './createStoredState';
+import {createStoredState, orTellUnsaved} from './createStoredState';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
@@ -25,7 +25,8 @@ export const useSettings = createStoredState(
 
 export const settingsActions = {
   change: (changes: Partial<ReturnType<typeof useSettings.getState>>) =>
-    useSettings.setState(changes),
+    orTellUnsaved(() => useSettings.setState(changes)),
+  note: useSettings.note,
   // The system still remembers the permission, so it is not asked for again.
   clear: () =>
     useSettings.setState(({askedForLocation}) => ({

@@ -1,12 +1,20 @@
 import * as v from 'valibot';
+import {shortNamesOf, type Named} from '../../core/names';
 import {seoulIso} from '../../core/seoulTime';
 import {StarSchema, type Star} from '../../core/wire/device';
-import {createStoredState, listOf} from './createStoredState';
+import {createStoredState, listOf, orTellUnsaved} from './createStoredState';
+
+const KeptStarSchema = v.object({
+  ...StarSchema.entries,
+  /** For when the city no longer lists the place. They stay on the phone. */
+  names: v.optional(v.object({name: v.string(), nameKo: v.string()})),
+});
+export type KeptStar = v.InferOutput<typeof KeptStarSchema>;
 
 export const useStars = createStoredState(
   {key: 'stars', migrations: []},
   {
-    stars: listOf(StarSchema),
+    stars: listOf(KeptStarSchema),
     /** The server's copy is behind. */
     unsent: v.fallback(v.boolean(), false),
   },
@@ -16,20 +24,19 @@ export function wantsAlerts(star: Star): boolean {
   return star.quietAlert || star.briefing || star.earlyWarn;
 }
 
-export function useIsStarred(neighborhoodId: string): boolean {
-  return useStars(({stars}) =>
-    stars.some(star => star.neighborhoodId === neighborhoodId),
-  );
-}
+const without = (stars: KeptStar[], neighborhoodId: string) =>
+  stars.filter(star => star.neighborhoodId !== neighborhoodId);
 
-function edit(change: (stars: Star[]) => Star[]) {
-  useStars.setState(({stars}) => ({stars: change(stars), unsent: true}));
+function edit(change: (stars: KeptStar[]) => KeptStar[]) {
+  return orTellUnsaved(() =>
+    useStars.setState(({stars}) => ({stars: change(stars), unsent: true})),
+  );
 }
 
 export const starActions = {
   add: (neighborhoodId: string, now: number) =>
     edit(stars => [
-      ...stars.filter(star => star.neighborhoodId !== neighborhoodId),
+      ...without(stars, neighborhoodId),
       {
         neighborhoodId,
         createdAt: seoulIso(now),
@@ -40,16 +47,31 @@ export const starActions = {
       },
     ]),
   remove: (neighborhoodId: string) =>
-    edit(stars => stars.filter(star => star.neighborhoodId !== neighborhoodId)),
+    edit(stars => without(stars, neighborhoodId)),
+  /** Puts a removed star back where it stood, with its alerts. */
+  restore: (star: KeptStar, position: number) =>
+    edit(stars => {
+      const others = without(stars, star.neighborhoodId);
+      return [...others.slice(0, position), star, ...others.slice(position)];
+    }),
   change: (neighborhoodId: string, changes: Partial<Star>) =>
     edit(stars =>
       stars.map(star =>
         star.neighborhoodId === neighborhoodId ? {...star, ...changes} : star,
       ),
     ),
+  keepNames(listed: ReadonlyMap<string, Named>) {
+    const {stars} = useStars.getState();
+    const named = stars.map(star => {
+      const area = listed.get(star.neighborhoodId);
+      return area && !star.names ? {...star, names: shortNamesOf(area)} : star;
+    });
+    if (named.some((star, at) => star !== stars[at]))
+      useStars.note({stars: named});
+  },
   /** A list edited while it was being sent stays unsent. */
   markSent(sent: Star[]) {
-    if (useStars.getState().stars === sent) useStars.setState({unsent: false});
+    if (useStars.getState().stars === sent) useStars.note({unsent: false});
   },
   clear: () => useStars.setState({stars: [], unsent: false}),
 };

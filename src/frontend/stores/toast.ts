@@ -1,20 +1,39 @@
 import type {MessageDescriptor} from 'react-intl';
 import {create} from 'zustand';
 
-type Toast = {
+export type Toast = {
   message: MessageDescriptor;
   values?: Record<string, string>;
+  action?: {label: MessageDescriptor; onPress: () => void};
 };
 
-export const useToast = create<{toast: Toast | null}>(() => ({toast: null}));
+/** The first is shown, and the rest wait their turn. */
+export const useToasts = create<{toasts: Toast[]}>(() => ({toasts: []}));
 
+const wordsOf = ({message, values}: Toast) =>
+  JSON.stringify([message.id, values]);
+
+/** One that says the same as an earlier one takes its place. */
 export function showToast(
   message: MessageDescriptor,
   values?: Toast['values'],
+  action?: Toast['action'],
 ) {
-  useToast.setState({toast: {message, values}});
+  const toast = {message, values, action};
+  useToasts.setState(({toasts}) => {
+    const twin = toasts.find(each => wordsOf(each) === wordsOf(toast));
+    return {
+      toasts: twin
+        ? toasts.map(each => (each === twin ? toast : each))
+        : [...toasts, toast],
+    };
+  });
 }
 
 export function hideToast() {
-  useToast.setState({toast: null});
+  useToasts.setState(({toasts}) => ({toasts: toasts.slice(1)}));
+}
+
+export function clearToasts() {
+  useToasts.setState({toasts: []});
 }
