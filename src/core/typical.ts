@@ -10,8 +10,8 @@ export type Typical = {
   meanScore: number;
   level: Level;
   dayCount: number;
-  /** On how many of the `dayCount` dates this hour was busy or crowded. */
-  busyDayCount: number;
+  /** On how many of the `dayCount` dates this hour was busy or crowded, if the reply said. */
+  busyDayCount?: number;
 };
 
 /** One area's values by slot; null where there is not enough data. */
@@ -30,7 +30,7 @@ export function typicalOf(
   meanScore: number,
   sampleCount: number,
   dayCount: number,
-  busyDayCount = 0,
+  busyDayCount?: number,
 ): Typical | null {
   if (sampleCount < MIN_SAMPLES) return null;
   return {meanScore, level: levelOfMean(meanScore), dayCount, busyDayCount};
@@ -64,7 +64,7 @@ export function unpackWeek(
       meanScore,
       level: levelOfMean(meanScore),
       dayCount: numberIn(dayCounts),
-      busyDayCount: busyDays ? numberIn(busyDays) : 0,
+      busyDayCount: busyDays ? numberIn(busyDays) : undefined,
     };
   });
 }
