@@ -12,6 +12,7 @@ import {
 import {NeighborhoodSchema} from '../../core/wire/areas';
 import {OperatorError, reasonOf} from '../errors';
 import {AREA_CODE} from './areaCode';
+import {roundDegrees} from './flatMetres';
 
 export const WHERE_TO_GET_BOUNDARIES =
   'Download the zip of area boundaries (서울시 주요 장소 영역) from dataset OA-21778 at https://data.seoul.go.kr and set AREAS_FILE to it, still zipped.';
@@ -28,11 +29,11 @@ const FeatureSchema = v.object({
 
 export type Boundary = {id: string; nameKo: string; shape: Shape};
 
-/** Six decimals are 10 cm; the older edition's fourteen would double the reply. */
-export function roundShape(shape: Shape): Shape {
-  const round = (degrees: number) => Number(degrees.toFixed(6));
+function roundShape(shape: Shape): Shape {
   const roundRings = (rings: Ring[]): Ring[] =>
-    rings.map(ring => ring.map(([lng, lat]) => [round(lng), round(lat)]));
+    rings.map(ring =>
+      ring.map(([lng, lat]) => [roundDegrees(lng), roundDegrees(lat)]),
+    );
   return shape.type === 'Polygon'
     ? {type: shape.type, coordinates: roundRings(shape.coordinates)}
     : {type: shape.type, coordinates: shape.coordinates.map(roundRings)};
