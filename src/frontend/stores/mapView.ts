@@ -90,6 +90,5 @@ export const mapViewActions = {
     })),
   look: (focus: Focus) => set({focus, comparing: false}),
   releaseFocus: () => set({focus: null, comparing: false}),
-  settleAt: (middle: LatLng) =>
-    set(view => (view.comparing ? view : {middle})),
+  settleAt: (middle: LatLng) => set(view => (view.comparing ? view : {middle})),
 };
