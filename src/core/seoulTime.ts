@@ -29,6 +29,11 @@ export function slotAfter(slot: Slot, hours: number): Slot {
   return (slot + hours) % HOURS_IN_WEEK;
 }
 
+/** From 0 to 167. */
+export function hoursUntil(slot: Slot, from: Slot): number {
+  return (slot - from + HOURS_IN_WEEK) % HOURS_IN_WEEK;
+}
+
 export function weekdayOf(slot: Slot): number {
   return Math.floor(slot / 24);
 }

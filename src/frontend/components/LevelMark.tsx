@@ -11,12 +11,16 @@ import {FORECAST_SWATCHES, LEVEL_SWATCHES} from '../lib/theme';
 
 const SWATCHES = {...LEVEL_SWATCHES, ...FORECAST_SWATCHES};
 
-type Props = {level: Level | ForecastLevel | undefined; faded?: boolean};
+type Props = {
+  level: Level | ForecastLevel | undefined;
+  faded?: boolean;
+  small?: boolean;
+};
 
 /** A level's colour, and bars that say the same without it. */
-export const LevelMark = memo(function LevelMark({level, faded}: Props) {
+export const LevelMark = memo(function LevelMark({level, faded, small}: Props) {
   const {colors, textScale} = useTheme();
-  const scale = Math.min(textScale, 1.5);
+  const scale = Math.min(textScale, 1.5) * (small ? 0.8 : 1);
   const {fill, edge} = SWATCHES[level ?? 'none'];
   const steps: readonly unknown[] = FORECAST_LEVELS.some(each => each === level)
     ? FORECAST_LEVELS

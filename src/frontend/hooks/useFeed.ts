@@ -11,13 +11,13 @@ const subscribeToConnection = (listener: () => void) =>
 /** How current the live readings are. */
 export function useFeed() {
   const {readings} = useCity();
-  const {isError, isFetching, isStale, dataUpdatedAt, errorUpdatedAt} =
+  const {error, isFetching, isStale, dataUpdatedAt, errorUpdatedAt} =
     useSnapshots();
   const connected = useSyncExternalStore(subscribeToConnection, () =>
     onlineManager.isOnline(),
   );
   const age = feedAge(readings);
-  const offline = isError || !connected;
+  const offline = error !== null || !connected;
   // A cache that this launch has not yet refreshed says nothing about the city's feed,
   // and nor does one that went stale in the background and is being refreshed.
   const answered = dataUpdatedAt > errorUpdatedAt && !(isFetching && isStale);
@@ -25,6 +25,7 @@ export function useFeed() {
   return {
     age,
     offline,
+    error,
     refreshing: isFetching,
     delayed: !offline && answered && (age?.delayed ?? true),
   };

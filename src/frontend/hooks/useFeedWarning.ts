@@ -1,6 +1,7 @@
 import {useIntl} from 'react-intl';
 import {useCity} from '../contexts/CityContext';
 import {defineMessages} from '../wording/defineMessages';
+import {failureText} from '../wording/failureWords';
 import {sharedMessages} from '../wording/sharedMessages';
 import {momentText} from '../wording/timeWords';
 import {useFeed} from './useFeed';
@@ -21,17 +22,13 @@ const m = defineMessages({
 export function useFeedWarning(): string | null {
   const intl = useIntl();
   const {now} = useCity();
-  const {age, offline, delayed} = useFeed();
+  const {age, offline, delayed, error} = useFeed();
   if (!offline && !delayed) return null;
   if (!age)
-    return intl.formatMessage(
-      offline ? sharedMessages.unreachable : m.nothingYet,
-    );
-  return offline
-    ? intl.formatMessage(m.offline, {
-        time: momentText(intl, age.updatedAt, now),
-      })
-    : intl.formatMessage(m.delayed, {
-        time: momentText(intl, age.measuredAt, now),
-      });
+    return error
+      ? failureText(intl, error)
+      : intl.formatMessage(offline ? sharedMessages.unreachable : m.nothingYet);
+  return intl.formatMessage(offline ? m.offline : m.delayed, {
+    time: momentText(intl, age.measuredAt, now),
+  });
 }

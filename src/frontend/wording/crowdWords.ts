@@ -1,49 +1,59 @@
 import {type IntlShape} from 'react-intl';
 import type {Reading} from '../../core/freshness';
 import type {Level} from '../../core/levels';
-import {hourLabel, hourOf, weekdayOf, type Slot} from '../../core/seoulTime';
+import {weekdayOf, type Slot} from '../../core/seoulTime';
+import type {Trend} from '../../core/trend';
 import {compareWithUsual, type Typical} from '../../core/typical';
-import type {Verdict} from '../../core/verdict';
 import {levelWord} from '../../core/wording/levelWords';
 import {defineMessages} from './defineMessages';
 import {momentText, weekdayName} from './timeWords';
 
 export {levelWord, sourceText} from '../../core/wording/levelWords';
 
-const verdicts = defineMessages({
-  good: {id: 'verdict.good', defaultMessage: 'Good time to go'},
-  quieterLater: {
-    id: 'verdict.quieterLater',
-    defaultMessage: 'Busy now — quieter around {hour}',
+export {verdictText} from './verdictWords';
+
+const trends = defineMessages({
+  rising: {
+    id: 'crowd.rising',
+    defaultMessage: 'Rising',
+    description: 'The head count, against half an hour before',
   },
-  busyForAWhile: {
-    id: 'verdict.busyForAWhile',
-    defaultMessage: 'Busy for a while',
+  falling: {
+    id: 'crowd.falling',
+    defaultMessage: 'Falling',
+    description: 'The head count, against half an hour before',
   },
-  busyFrom: {
-    id: 'verdict.busyFrom',
-    defaultMessage: 'Calm now — usually busy from {hour}',
-  },
-  unusual: {
-    id: 'verdict.unusual',
-    defaultMessage:
-      'Unusually {level, select, busy {busy} other {crowded}} now',
-  },
-  unknownLater: {
-    id: 'verdict.unknownLater',
-    defaultMessage: '{level} now — not enough data for later',
-  },
-  lastSeen: {
-    id: 'verdict.lastSeen',
-    defaultMessage: 'Last seen {level} at {time}',
+  steady: {
+    id: 'crowd.steady',
+    defaultMessage: 'Steady',
+    description: 'The head count, against half an hour before',
   },
 });
 
 const m = defineMessages({
-  busier: {id: 'crowd.busier', defaultMessage: 'busier than usual'},
+  lastSeen: {
+    id: 'verdict.lastSeen',
+    defaultMessage: 'Last seen {level} at {time}',
+    description: 'A reading too old to stand for now',
+  },
+  busier: {
+    id: 'crowd.busier',
+    defaultMessage: 'busier than usual',
+    description: 'Follows a level: "Crowded · busier than usual"',
+  },
   usual: {id: 'crowd.usual', defaultMessage: 'about as usual'},
-  quieter: {id: 'crowd.quieter', defaultMessage: 'quieter than usual'},
-  usually: {id: 'crowd.usually', defaultMessage: 'Usually {level}'},
+  quieter: {
+    id: 'crowd.quieter',
+    defaultMessage: 'quieter than usual',
+    description:
+      'Follows any level, a busy one too, so it must not say that the place is quiet',
+  },
+  usually: {
+    id: 'crowd.usually',
+    defaultMessage: 'Usually {level}',
+    description:
+      'What was recorded for an hour of the week; never a prediction',
+  },
   notEnough: {id: 'crowd.notEnough', defaultMessage: 'Not enough data'},
   recorded: {
     id: 'crowd.recorded',
@@ -56,38 +66,12 @@ const m = defineMessages({
   },
 });
 
-export function verdictText(
-  intl: IntlShape,
-  verdict: Verdict,
-  now: number,
-): string {
-  switch (verdict.kind) {
-    case 'noData':
-      return levelWord(intl, undefined);
-    case 'quieterLater':
-    case 'busyFrom':
-      return intl.formatMessage(verdicts[verdict.kind], {
-        hour: hourLabel(hourOf(verdict.slot)),
-      });
-    case 'unknownLater':
-      return intl.formatMessage(verdicts.unknownLater, {
-        level: levelWord(intl, verdict.level),
-      });
-    case 'unusual':
-      return intl.formatMessage(verdicts.unusual, {level: verdict.level});
-    case 'lastSeen':
-      return lastSeenText(intl, verdict, now);
-    default:
-      return intl.formatMessage(verdicts[verdict.kind]);
-  }
-}
-
-function lastSeenText(
+export function lastSeenText(
   intl: IntlShape,
   {level, observedAt}: {level: Level; observedAt: number},
   now: number,
 ) {
-  return intl.formatMessage(verdicts.lastSeen, {
+  return intl.formatMessage(m.lastSeen, {
     level: levelWord(intl, level).toLowerCase(),
     time: momentText(intl, observedAt, now),
   });
@@ -107,12 +91,16 @@ export function readingText(
 /** "Crowded · busier than usual" */
 export function comparedText(
   intl: IntlShape,
-  reading: Reading | undefined,
-  usual: Typical | null | undefined,
+  reading: Reading,
+  usual: Typical | null,
 ): string {
-  const word = levelWord(intl, reading?.level);
-  if (!reading || reading.stale || !usual) return word;
+  const word = levelWord(intl, reading.level);
+  if (reading.stale || !usual) return word;
   return `${word} · ${intl.formatMessage(m[compareWithUsual(reading.level, usual.level)])}`;
+}
+
+export function trendWord(intl: IntlShape, trend: Trend): string {
+  return intl.formatMessage(trends[trend]);
 }
 
 export function headCountText(

@@ -9,6 +9,12 @@ export const sharedMessages = defineMessages({
   close: {id: 'shared.close', defaultMessage: 'Close'},
   delete: {id: 'shared.delete', defaultMessage: 'Delete'},
   directions: {id: 'shared.directions', defaultMessage: 'Directions'},
+  failed: {
+    id: 'shared.failed',
+    defaultMessage: 'Couldn’t load',
+    description: 'In the place of a level, where there is no room for more',
+  },
+  share: {id: 'shared.share', defaultMessage: 'Share'},
   loading: {id: 'shared.loading', defaultMessage: 'Loading…'},
   newCourse: {id: 'shared.newCourse', defaultMessage: 'New course'},
   noForecast: {

@@ -1,4 +1,6 @@
+import {currentReadings, feedAge} from '../../../core/freshness';
 import {HOUR, MINUTE} from '../../../core/seoulTime';
+import {useServices} from '../../contexts/ServicesContext';
 import {
   CITY_WEEK,
   NEIGHBORHOODS,
@@ -14,10 +16,12 @@ export function useNeighborhoods() {
 }
 
 export function useSnapshots() {
+  const {clock} = useServices();
   return useResource(SNAPSHOTS, {
     every: POLL_INTERVAL,
     onEachReturn: true,
-    isEmpty: rows => rows.length === 0,
+    // So that a sweep that ends an outage is seen within half a minute.
+    isBehind: rows => feedAge(currentReadings(rows, clock()))?.delayed ?? true,
   });
 }
 

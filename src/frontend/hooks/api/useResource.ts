@@ -2,7 +2,7 @@ import {useQuery, type UseQueryOptions} from '@tanstack/react-query';
 import {useServices} from '../../contexts/ServicesContext';
 import type {Resource} from '../../services/resources';
 
-const RETRY_AFTER_FAILURE = 30_000;
+const RETRY_INTERVAL = 15_000;
 const FIRST_RETRY_WHEN_EMPTY = 2500;
 
 type Options<T> = {
@@ -12,13 +12,15 @@ type Options<T> = {
   onEachReturn?: boolean;
   /** A server that has just started may have nothing yet, so it is asked again soon, then less often. */
   isEmpty?: (data: T) => boolean;
+  /** While this holds, it is asked for as often as after a failure. */
+  isBehind?: (data: T) => boolean;
   enabled?: boolean;
 };
 
 /** Shows the phone's copy at once, then keeps it current with conditional requests. */
 export function useResource<T>(
   resource: Resource<T>,
-  {every, onEachReturn, isEmpty, enabled}: Options<T>,
+  {every, onEachReturn, isEmpty, isBehind, enabled}: Options<T>,
 ) {
   const {replies} = useServices();
   return useQuery({
@@ -27,7 +29,8 @@ export function useResource<T>(
     refetchOnWindowFocus: onEachReturn ? 'always' : true,
     refetchOnReconnect: onEachReturn ? 'always' : true,
     refetchInterval: ({state: {status, data, dataUpdateCount}}) => {
-      if (status === 'error') return RETRY_AFTER_FAILURE;
+      if (status === 'error' || (data !== undefined && isBehind?.(data)))
+        return RETRY_INTERVAL;
       if (data === undefined || !isEmpty?.(data)) return every;
       return Math.min(every, FIRST_RETRY_WHEN_EMPTY * 2 ** dataUpdateCount);
     },

@@ -1,5 +1,8 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useState, type ReactNode} from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SheetGround} from '../../components/SheetGround';
 import {useTheme} from '../../contexts/ThemeContext';
@@ -7,7 +10,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 type Props = {
   label: string;
   testID: string;
-  /** The sheet only grows while this stays the same, so that the map holds still during a scrub. */
+  /** While this stays the same the sheet only grows, so that the map holds still during a scrub. A new one starts at the top. */
   contentKey: string;
   maxHeight?: number;
   /** Lets a swipe down close it. */
@@ -30,6 +33,10 @@ export function DockedSheet({
   const {colors} = useTheme();
   const [content, setContent] = useState({key: contentKey, height: 1});
   const height = Math.min(content.height, maxHeight);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({y: 0, animated: false});
+  }, [contentKey]);
 
   return (
     <View
@@ -53,6 +60,7 @@ export function DockedSheet({
         backgroundComponent={SheetGround}
         onClose={onClose}>
         <BottomSheetScrollView
+          ref={scroller}
           persistentScrollbar
           showsVerticalScrollIndicator={content.height > height}>
           <View

@@ -13,12 +13,14 @@ import {defineMessages} from '../../wording/defineMessages';
 import {sharedMessages} from '../../wording/sharedMessages';
 import {FLOATING_SHADOW} from '../../lib/theme';
 import {useGoToUser} from './useGoToUser';
+import {usePositionInSeoul} from './usePositionInSeoul';
+import {WhereYouAre} from './WhereYouAre';
 
 const m = defineMessages({
   enableLocation: {id: 'map.enableLocation', defaultMessage: 'Enable location'},
 });
 
-/** The feed's warning comes first: where room is short, the offer of location waits. */
+/** The feed's warning comes first: where room is short, what is about the user’s position waits. */
 export function MapBanners({
   short,
   cardOpen,
@@ -31,6 +33,8 @@ export function MapBanners({
   const warning = useFeedWarning();
   const {denied} = useUserPosition();
   const dismissed = useSettings(settings => settings.locationBannerDismissed);
+  const position = usePositionInSeoul();
+  const hasRoom = !cardOpen && !(short && warning);
   if (areas.length === 0) return null;
 
   return (
@@ -46,9 +50,8 @@ export function MapBanners({
           {warning}
         </Text>
       )}
-      {denied && !dismissed && !cardOpen && !(short && warning) && (
-        <LocationOffer />
-      )}
+      {hasRoom && denied && !dismissed && <LocationOffer />}
+      {hasRoom && position && <WhereYouAre position={position} />}
     </View>
   );
 }
@@ -73,7 +76,7 @@ function LocationOffer() {
         icon="close"
         tone="muted"
         label={intl.formatMessage(sharedMessages.close)}
-        onPress={() => settingsActions.change({locationBannerDismissed: true})}
+        onPress={() => settingsActions.note({locationBannerDismissed: true})}
       />
     </View>
   );

@@ -1,191 +1,179 @@
 import {useNavigation} from '@react-navigation/native';
 import {useIntl} from 'react-intl';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button} from '../../components/Button';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {hourLabel, hourOf} from '../../../core/seoulTime';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Chip} from '../../components/Chip';
-import {IconButton} from '../../components/IconButton';
-import {LevelLabel} from '../../components/LevelLabel';
+import {AreaActions} from '../../components/city/AreaActions';
 import {ReadingDetails} from '../../components/city/ReadingDetails';
 import {StarButton} from '../../components/city/StarButton';
+import {VerdictPanel} from '../../components/city/VerdictPanel';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {LevelLabel} from '../../components/LevelLabel';
 import {Heading, Text} from '../../components/Text';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {mapViewActions, useMapView} from '../../stores/mapView';
-import {useVerdict} from '../../hooks/useVerdict';
+import {useShownHour, type ShownHour} from '../../hooks/shownLevels';
+import {useDaySentence} from '../../hooks/useDaySentence';
+import {useShareArea} from '../../hooks/useShareArea';
 import type {Area} from '../../lib/area';
-import {recordedText} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
-import {nameOf} from '../../wording/placeNames';
+import {mapViewActions, useMapView} from '../../stores/mapView';
+import {shortNameOf} from '../../wording/placeNames';
 import {sharedMessages} from '../../wording/sharedMessages';
-import {slotText} from '../../wording/timeWords';
+import {steadinessText} from '../../wording/typicalWords';
 import {DockedSheet} from './DockedSheet';
+import {OtherAreas} from './OtherAreas';
 
 const m = defineMessages({
-  details: {id: 'card.details', defaultMessage: 'Details'},
-  alsoHere: {id: 'card.alsoHere', defaultMessage: 'Also here'},
-  verdictIsNow: {
-    id: 'card.verdictIsNow',
-    defaultMessage: 'Right now: {verdict}',
+  details: {
+    id: 'card.details',
+    defaultMessage: 'Details',
+    description: 'A button that opens the area’s page',
   },
 });
 
+type Props = {area: Area; maxScale: number | undefined};
+
 export function NeighborhoodCard({
   area,
+  maxScale,
   maxHeight,
-}: {
-  area: Area;
-  maxHeight: number;
-}) {
+}: Props & {maxHeight: number}) {
   const intl = useIntl();
-  const navigation = useNavigation();
   const {textScale} = useTheme();
   const {width} = useWindowDimensions();
-  const name = nameOf(intl, area);
-  const openDetails = () => navigation.navigate('Neighborhood', {id: area.id});
-  // Where the card has to scroll, the verdict is what stays in sight.
-  const verdictFirst = textScale > 1.3;
-  const nameTakesRoom = name.length * textScale > 48;
+  const onNow = useMapView(view => view.followed.slot === null);
+  const name = shortNameOf(intl, area);
 
   return (
     <DockedSheet
       label={name}
       testID="place-card"
-      contentKey={`${name} ${textScale} ${width}`}
+      contentKey={`${area.id} ${onNow} ${textScale} ${width}`}
       maxHeight={maxHeight}
       onClose={mapViewActions.deselect}>
-      <View style={styles.card}>
-        <View style={styles.titleRow}>
-          <Heading
-            variant={nameTakesRoom ? 'tag' : 'heading'}
-            maxScale={1.5}
-            style={styles.title}>
-            {name}
-          </Heading>
-          <StarButton areaId={area.id} />
-          <IconButton
-            icon="close"
-            tone="muted"
-            label={intl.formatMessage(sharedMessages.close)}
-            onPress={mapViewActions.deselect}
-          />
-        </View>
-        {!verdictFirst && <ShownLevel areaId={area.id} />}
-        <View style={styles.buttons}>
-          <VerdictButton areaId={area.id} onPress={openDetails} />
-          <Button
-            kind="secondary"
-            label={intl.formatMessage(m.details)}
-            onPress={openDetails}
-            style={styles.details}
-          />
-        </View>
-        {verdictFirst && <ShownLevel areaId={area.id} />}
+      <View style={styles.titleRow}>
+        <Heading maxScale={maxScale ? 1 : 1.5} style={styles.title}>
+          {name}
+        </Heading>
+        <StarButton areaId={area.id} />
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={intl.formatMessage(sharedMessages.close)}
+          onPress={mapViewActions.deselect}
+        />
       </View>
-      <OthersHere area={area} />
+      <Body area={area} maxScale={maxScale} />
     </DockedSheet>
   );
 }
 
-function ShownLevel({areaId}: {areaId: string}) {
-  const intl = useIntl();
-  const {weekOf} = useCity();
-  const slot = useMapView(view => view.slot);
-  if (slot === null) return <ReadingDetails areaId={areaId} />;
-  const typical = weekOf(areaId)[slot];
+function Body({area, maxScale}: Props) {
+  const hour = useShownHour();
   return (
-    <View>
-      <LevelLabel
-        strong
-        level={typical?.level}
-        text={recordedText(intl, typical, slot)}
-      />
-      <Text variant="detail" tone="muted">
-        {slotText(intl, slot, 'long')}
-      </Text>
+    <View style={styles.body}>
+      <View style={styles.rows}>
+        {hour ? (
+          <AtHour area={area} hour={hour} maxScale={maxScale} />
+        ) : (
+          <AtNow area={area} maxScale={maxScale} />
+        )}
+      </View>
+      <OtherAreas area={area} hour={hour} />
     </View>
   );
 }
 
-function VerdictButton({
-  areaId,
-  onPress,
-}: {
-  areaId: string;
-  onPress: () => void;
-}) {
-  const intl = useIntl();
-  const {textScale} = useTheme();
-  const {verdict, text} = useVerdict(areaId);
-  const typical = useMapView(view => view.slot !== null);
-  // Beside another hour's level, a verdict without "now" in it could be misread.
-  const timeless = !['quieterLater', 'unknownLater', 'lastSeen'].includes(
-    verdict.kind,
-  );
+function useOpenDetails({id}: Area) {
+  const navigation = useNavigation();
+  return () => navigation.navigate('Neighborhood', {id});
+}
+
+function AtNow({area, maxScale}: Props) {
   return (
-    <Button
-      kind={
-        verdict.kind === 'lastSeen' || verdict.kind === 'noData'
-          ? 'muted'
-          : 'primary'
-      }
-      label={
-        typical && timeless
-          ? intl.formatMessage(m.verdictIsNow, {verdict: text})
-          : text
-      }
-      testID="verdict"
-      onPress={onPress}
-      style={[styles.verdict, {flexBasis: 190 * textScale}]}
-    />
+    <>
+      <VerdictPanel
+        area={area}
+        rank="card"
+        maxScale={maxScale}
+        onPress={useOpenDetails(area)}
+      />
+      <ReadingDetails areaId={area.id} />
+      <Actions area={area} onShare={useShareArea(area).shareVerdict} />
+    </>
   );
 }
 
-function OthersHere({area}: {area: Area}) {
+/** Leads with the chosen day; what is true now comes second. */
+function AtHour({area, hour, maxScale}: Props & {hour: ShownHour}) {
   const intl = useIntl();
-  const {areasById} = useCity();
-  const ids = useMapView(view => view.idsAtPoint);
-  const others = ids.flatMap(id =>
-    id === area.id ? [] : (areasById.get(id) ?? []),
-  );
-  if (others.length === 0) return null;
+  const {weekOf, weekLoad} = useCity();
+  const sentence = useDaySentence(area, hour);
+  const {shareHour} = useShareArea(area);
+  const {status} = weekLoad;
+  const loaded = status === 'loaded';
+  const typical = weekOf(area.id)[hour.rowSlot];
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.others}
-      contentContainerStyle={styles.othersRow}>
-      <Text variant="tag" tone="muted">
-        {intl.formatMessage(m.alsoHere)}
+    <>
+      <Text variant="label" maxScale={maxScale} testID="day-sentence">
+        {loaded
+          ? sentence
+          : intl.formatMessage(
+              status === 'failed'
+                ? sharedMessages.weekFailed
+                : sharedMessages.loading,
+            )}
       </Text>
-      {others.map(other => (
-        <Chip
-          key={other.id}
-          label={nameOf(intl, other)}
-          onPress={() => mapViewActions.select(other.id, ids)}
+      <VerdictPanel
+        area={area}
+        rank="aside"
+        maxScale={maxScale}
+        onPress={useOpenDetails(area)}
+      />
+      {loaded && (
+        <LevelLabel
+          level={typical?.level}
+          text={`${hourLabel(hourOf(hour.slot))} · ${steadinessText(intl, typical, hour.rowSlot)}`}
         />
-      ))}
-    </ScrollView>
+      )}
+      <Actions
+        area={area}
+        onShare={() => shareHour(loaded && sentence, hour.rowSlot)}
+      />
+    </>
+  );
+}
+
+function Actions({area, onShare}: {area: Area; onShare: () => void}) {
+  const intl = useIntl();
+  return (
+    <View style={styles.actions}>
+      <AreaActions area={area} onShare={onShare}>
+        <Chip
+          label={intl.formatMessage(m.details)}
+          mark={<Icon name="stats-chart-outline" tone="accent" size={17} />}
+          onPress={useOpenDetails(area)}
+          style={styles.details}
+        />
+      </AreaActions>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {paddingHorizontal: 14, paddingTop: 4, paddingBottom: 6},
-  titleRow: {flexDirection: 'row', alignItems: 'center', marginRight: -10},
-  title: {flex: 1, paddingVertical: 4},
-  buttons: {
+  titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 6,
-    marginTop: 8,
-    marginBottom: 4,
-  },
-  verdict: {flexGrow: 100, paddingHorizontal: 10},
-  details: {flexGrow: 1, paddingHorizontal: 12},
-  others: {marginTop: -6},
-  othersRow: {
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
-    paddingBottom: 2,
+    paddingLeft: 14,
+    paddingRight: 2,
+    marginBottom: -2,
   },
+  title: {flex: 1, paddingVertical: 2},
+  body: {paddingBottom: 3},
+  rows: {gap: 5, paddingHorizontal: 12},
+  actions: {marginTop: -4, marginBottom: -2},
+  details: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -5,8 +5,9 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useShownHour, type ShownHour} from '../../hooks/shownLevels';
 import {useFeed, useRefresh} from '../../hooks/useFeed';
-import {mapViewActions, useMapView} from '../../stores/mapView';
+import {mapViewActions} from '../../stores/mapView';
 import {levelWord, sourceText} from '../../wording/crowdWords';
 import {defineMessages} from '../../wording/defineMessages';
 import {sharedMessages} from '../../wording/sharedMessages';
@@ -15,29 +16,38 @@ import {momentText, slotText} from '../../wording/timeWords';
 
 const m = defineMessages({
   typical: {id: 'map.typical', defaultMessage: 'Typical · {slot}'},
+  typicalHoliday: {
+    id: 'map.typicalHoliday',
+    defaultMessage: 'Typical · holiday {slot}',
+    description:
+      'The hour falls on a public holiday, so Sunday’s values are shown',
+  },
   backToNow: {id: 'map.backToNow', defaultMessage: 'Back to now'},
   refresh: {id: 'map.refresh', defaultMessage: 'Refresh'},
 });
 
 export function StatusPill() {
-  const slot = useMapView(view => view.slot);
-  return slot === null ? <UpdatedChip /> : <TypicalBadge slot={slot} />;
+  const hour = useShownHour();
+  return hour ? <TypicalBadge {...hour} /> : <UpdatedChip />;
 }
 
 function UpdatedChip() {
   const intl = useIntl();
-  const {now} = useCity();
-  const {age, refreshing} = useFeed();
+  const {now, readingsLoad} = useCity();
+  const {age, offline, delayed, refreshing} = useFeed();
   const refresh = useRefresh();
-  const withoutReadings = refreshing
-    ? intl.formatMessage(sharedMessages.loading)
-    : levelWord(intl, undefined);
+  const withoutReadings =
+    readingsLoad.status === 'loaded'
+      ? levelWord(intl, undefined)
+      : intl.formatMessage(sharedMessages[readingsLoad.status]);
+  // Over a banner it gives the banner's time.
+  const moment = offline || delayed ? 'measuredAt' : 'updatedAt';
   return (
     <Pill
       text={
         age
           ? intl.formatMessage(sharedMessages.updated, {
-              time: momentText(intl, age.updatedAt, now),
+              time: momentText(intl, age[moment], now),
             })
           : withoutReadings
       }
@@ -48,12 +58,14 @@ function UpdatedChip() {
   );
 }
 
-function TypicalBadge({slot}: {slot: number}) {
+function TypicalBadge({slot, holiday}: ShownHour) {
   const intl = useIntl();
   return (
     <Pill
       typical
-      text={intl.formatMessage(m.typical, {slot: slotText(intl, slot)})}
+      text={intl.formatMessage(holiday ? m.typicalHoliday : m.typical, {
+        slot: slotText(intl, slot),
+      })}
       action={intl.formatMessage(m.backToNow)}
       onPress={mapViewActions.returnToNow}
     />

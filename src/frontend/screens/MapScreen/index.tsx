@@ -2,6 +2,7 @@ import {useIsFocused, type RouteProp} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useBackPress} from '../../hooks/useBackPress';
@@ -16,10 +17,10 @@ import {MapBanners} from './MapBanners';
 import {MapHeader} from './MapHeader';
 import {MapTools} from './MapTools';
 import {NeighborhoodCard} from './NeighborhoodCard';
-import {SIDE_COLUMN_WIDTH, sheetLayout} from './sheetLayout';
+import {sheetLayout} from './sheetLayout';
 import {SuggestionStrip} from './SuggestionStrip';
 import {TimeSlider} from './TimeSlider';
-import {useLinkedHour} from './useLinkedHour';
+import {useMapAddress} from './useMapAddress';
 
 function stopPlayingOnTouch() {
   mapViewActions.stopPlaying();
@@ -37,6 +38,7 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
   const {areas, areasById} = useCity();
   const {position} = useUserPosition();
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const selected =
     areasById.get(useMapView(view => view.selectedId) ?? '') ?? null;
   const typical = useMapView(view => view.slot !== null);
@@ -44,7 +46,7 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
   const [header, measureHeader] = useSize();
   const [sheets, measureSheets] = useSize();
 
-  useLinkedHour(route.params);
+  useMapAddress(route.params);
   useBackPress(useIsFocused() && (typical || selected !== null), goBackOneStep);
 
   const layout = sheetLayout({
@@ -52,16 +54,19 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
     map,
     headerHeight: header.height,
     textScale,
+    topInset: insets.top,
+    cardOpen: selected !== null,
   });
+  const {columnWidth} = layout;
   const legendHeight = selected ? 0 : 28;
   const viewport = useMemo(
     () => ({
       ...map,
-      covered: layout.beside
-        ? {top: header.height, bottom: 0, left: SIDE_COLUMN_WIDTH}
+      covered: columnWidth
+        ? {top: header.height, bottom: 0, left: columnWidth}
         : {top: header.height, bottom: sheets.height + legendHeight, left: 0},
     }),
-    [map, header.height, sheets.height, legendHeight, layout.beside],
+    [map, header.height, sheets.height, legendHeight, columnWidth],
   );
 
   return (
@@ -77,28 +82,35 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
         {map.width > 0 && (
           <CrowdMap user={position} viewport={viewport} selected={selected} />
         )}
-        <View onLayout={measureHeader} style={styles.passThrough}>
+        <View
+          onLayout={measureHeader}
+          style={[styles.passThrough, {marginLeft: columnWidth}]}>
           <MapHeader />
           <MapBanners short={layout.cramped} cardOpen={selected !== null} />
         </View>
         {areas.length === 0 && <FirstLoad />}
         {areas.length > 0 && (
-          <View
-            style={[styles.passThrough, layout.beside && styles.sideBySide]}>
-            {(!selected || layout.beside) && (
+          <View style={styles.passThrough}>
+            {(!selected || columnWidth > 0) && (
               <MapTools legendFolded={layout.cramped} />
             )}
             <View
               onLayout={measureSheets}
-              style={[styles.sheets, layout.beside && styles.beside]}>
-              <SuggestionStrip
-                folded={selected !== null && layout.foldStrip}
-                wide={layout.beside}
-              />
+              style={[
+                styles.sheets,
+                columnWidth > 0 && [styles.column, {width: columnWidth}],
+              ]}>
+              {layout.strip && (
+                <SuggestionStrip
+                  form={layout.strip}
+                  maxHeight={layout.stripMaxHeight}
+                />
+              )}
               {selected && (
                 <NeighborhoodCard
                   area={selected}
                   maxHeight={layout.cardMaxHeight}
+                  maxScale={layout.verdictMaxScale}
                 />
               )}
             </View>
@@ -120,6 +132,5 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     pointerEvents: 'box-none',
   },
-  sideBySide: {flexDirection: 'row-reverse', alignItems: 'flex-end'},
-  beside: {width: SIDE_COLUMN_WIDTH},
+  column: {position: 'absolute', bottom: 0},
 });

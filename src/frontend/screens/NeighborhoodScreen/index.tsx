@@ -9,10 +9,13 @@ import {FeedNotices} from '../../components/city/FeedNotices';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
 import {StarButton} from '../../components/city/StarButton';
+import {AreaActions} from '../../components/city/AreaActions';
+import {VerdictPanel} from '../../components/city/VerdictPanel';
 import {Heading, Text} from '../../components/Text';
 import {ToggleRow} from '../../components/ToggleRow';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useShareArea} from '../../hooks/useShareArea';
 import {useVerdict} from '../../hooks/useVerdict';
 import type {Area} from '../../lib/area';
 import {defineMessages} from '../../wording/defineMessages';
@@ -23,8 +26,7 @@ import {BACK_TO_MAP, type StackParams} from '../../navigation/routes';
 import {PopulationGrid} from './PopulationGrid';
 import {ReportCounts} from './ReportCounts';
 import {ReportSheet} from './ReportSheet';
-import {TrendSection} from './TrendSection';
-import {WeekSection} from './WeekSection';
+import {TypicalCharts} from './TypicalCharts';
 
 const m = defineMessages({
   unknown: {
@@ -67,9 +69,12 @@ export function NeighborhoodScreen({
 function NeighborhoodPage({area}: {area: Area}) {
   const intl = useIntl();
   const {textScale} = useTheme();
-  const {verdict, text} = useVerdict(area.id);
+  const {verdict} = useVerdict(area);
+  const {shareVerdict} = useShareArea(area);
   const width = Math.min(PAGE_WIDTH, useWindowDimensions().width) - 2 * MARGIN;
   const scroller = useRef<ScrollView>(null);
+  // The page follows the grid as it opens and loads, until the user touches it again.
+  const revealingGrid = useRef(false);
   const [gridShown, setGridShown] = useState(false);
   const [reporting, setReporting] = useState(false);
   const name = nameOf(intl, area);
@@ -92,9 +97,7 @@ function NeighborhoodPage({area}: {area: Area}) {
       }>
       <ScrollView
         ref={scroller}
-        onContentSizeChange={() =>
-          gridShown && scroller.current?.scrollToEnd()
-        }>
+        onTouchStart={() => (revealingGrid.current = false)}>
         <View style={styles.name}>
           {large && (
             <Heading level={1} variant="heading">
@@ -108,20 +111,24 @@ function NeighborhoodPage({area}: {area: Area}) {
         <FeedNotices />
         <View style={styles.sections}>
           <View style={styles.verdict}>
-            <Heading variant="headline" testID="place-verdict">
-              {text}
-            </Heading>
+            <VerdictPanel area={area} rank="page" />
             <ReadingDetails areaId={area.id} />
+            <AreaActions area={area} onShare={shareVerdict} />
           </View>
-          <TrendSection areaId={area.id} verdict={verdict} width={width} />
-          <WeekSection area={area} width={width} />
+          <TypicalCharts area={area} verdict={verdict} width={width} />
           <ReportCounts areaId={area.id} />
-          <View>
+          <View
+            onLayout={() =>
+              revealingGrid.current && scroller.current?.scrollToEnd()
+            }>
             <ToggleRow
               strong
               label={intl.formatMessage(m.grid)}
               on={gridShown}
-              onChange={setGridShown}
+              onChange={on => {
+                revealingGrid.current = on;
+                setGridShown(on);
+              }}
             />
             {gridShown && <PopulationGrid area={area} width={width} />}
           </View>
@@ -142,6 +149,6 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: MARGIN,
   },
-  verdict: {gap: 6},
+  verdict: {gap: 8, marginBottom: -6},
   report: {flexGrow: 1},
 });
