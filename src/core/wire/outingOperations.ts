@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import {REGIONS} from '../regions';
 import {DateSchema} from './fields';
 import type {Operation} from './operation';
-import {MAX_QUERY_LENGTH, PlaceSchema, TouristForecastSchema} from './outings';
+import {TouristForecastSchema} from './outings';
+import {FoundPlaceSchema, PlaceQuerySchema} from './places';
 
 export const OUTING_OPERATIONS = {
   forecastDates: {
@@ -31,9 +32,10 @@ export const OUTING_OPERATIONS = {
   places: {
     method: 'GET',
     path: '/places',
-    summary: 'Up to 30 neighborhoods and located sites that match a search',
+    summary:
+      'Up to 30 neighborhoods and located sites that match a search; with rough=true, unlocated sites too',
     access: 'search',
-    query: v.object({q: v.pipe(v.string(), v.maxLength(MAX_QUERY_LENGTH))}),
-    reply: v.array(PlaceSchema),
+    query: PlaceQuerySchema,
+    reply: v.array(FoundPlaceSchema),
   },
 } as const satisfies Record<string, Operation>;
