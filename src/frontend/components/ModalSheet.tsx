@@ -1,5 +1,14 @@
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useCallback, useEffect, useRef, useState, type ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +16,7 @@ import {createStore, useStore, type StoreApi} from 'zustand';
 import {useTheme} from '../contexts/ThemeContext';
 import {useBackPress} from '../hooks/useBackPress';
 import {useFocusOnOpen} from '../hooks/useFocusOnOpen';
+import {pauseTaps, useTapPause} from '../hooks/useTapPause';
 import {sharedMessages} from '../wording/sharedMessages';
 import {MARGIN, PAGE_WIDTH} from '../lib/theme';
 import {IconButton} from './IconButton';
@@ -18,19 +28,34 @@ type Props = {title: string; onClose: () => void; children: ReactNode};
 /** After unmounting, a sheet still slides away in its portal. By then it must do nothing. */
 type Openness = StoreApi<boolean>;
 
-/** Open for as long as it is mounted, and sized to its content. */
-export function ModalSheet({title, onClose, children}: Props) {
+/**
+ * Open for as long as it is mounted, and sized to its content. Nothing takes a tap
+ * while it opens or closes, or just after its size or `contentKey` has changed.
+ */
+export function ModalSheet({
+  title,
+  contentKey,
+  onClose,
+  children,
+}: Props & {contentKey?: unknown}) {
   const sheet = useRef<BottomSheetModal>(null);
   const [openness] = useState(() => createStore<boolean>(() => true));
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
 
   useEffect(() => {
+    const modal = sheet.current;
     openness.setState(true);
-    sheet.current?.present();
-    return () => openness.setState(false);
+    modal?.present();
+    return () => {
+      openness.setState(false);
+      // Left to itself, one that is unmounted before it has begun to rise stays for good.
+      modal?.dismiss();
+    };
   }, [openness]);
   useBackPress(true, onClose);
+  useCloseWithPage(onClose);
+  useTapPause(contentKey, 'everywhere');
 
   const backdrop = useCallback(
     () => (
@@ -58,6 +83,13 @@ export function ModalSheet({title, onClose, children}: Props) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A sheet is drawn above every page, so it would stay over one that an alert opens. */
+function useCloseWithPage(onClose: () => void) {
+  const page = use(NavigationContext);
+  const close = useEffectEvent(onClose);
+  useEffect(() => page?.addListener('blur', () => close()), [page]);
 }
 
 function Backdrop({
@@ -98,6 +130,7 @@ function Dialog({
       aria-hidden={!open}
       aria-label={title}
       tabIndex={-1}
+      onLayout={() => pauseTaps('everywhere')}
       style={[
         styles.dialog,
         !open && styles.closing,

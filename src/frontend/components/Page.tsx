@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../contexts/ThemeContext';
+import {useTapPause} from '../hooks/useTapPause';
 import {sharedMessages} from '../wording/sharedMessages';
 import {MARGIN, PAGE_WIDTH, TARGET} from '../lib/theme';
 import {IconButton} from './IconButton';
@@ -25,6 +26,7 @@ export function Page({title, stacked, headerAction, actions, children}: Props) {
   const navigation = useNavigation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  useTapPause();
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import {withArrivals} from '../../../core/courses';
+import {useTapPause} from '../../hooks/useTapPause';
 import {StopRow} from './StopRow';
 import type {useCourseDraft} from './useCourseDraft';
 
@@ -23,6 +24,7 @@ export function StopList({
     ...row,
     index,
   }));
+  useTapPause(stops.map(({key}) => key).join());
   return (
     <DraggableFlatList
       data={rows}

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import type {Course} from '../../../core/courses';
 import {Button} from '../../components/Button';
+import {List} from '../../components/List';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
 import {useCourses} from '../../stores/courses';
@@ -38,10 +38,9 @@ export function CoursesScreen() {
           style={styles.add}
         />
       }>
-      <FlashList
+      <List
         data={[...courses].reverse()}
         keyExtractor={course => course.id}
-        maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item}) => (
           <CourseRow course={item} onDirections={() => setDirected(item)} />
         )}

@@ -1,5 +1,4 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -12,6 +11,7 @@ import {DateSchema} from '../../../core/wire/fields';
 import {ChoiceRow} from '../../components/ChoiceRow';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
+import {List} from '../../components/List';
 import {Page} from '../../components/Page';
 import {Awaiting} from '../../components/Awaiting';
 import {PageMessage} from '../../components/PageMessage';
@@ -133,10 +133,9 @@ export function WeekendScreen({
         chosen={date}
         onChoose={chosen => navigation.setParams({date: chosen})}
       />
-      <FlashList
+      <List
         data={sites}
         keyExtractor={({forecast}) => forecast.siteId}
-        maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item}) => (
           <SiteRow forecast={item.forecast} km={item.km} />
         )}
