@@ -8,6 +8,8 @@ export type Context = {
   settings: Settings;
   db: Db;
   areas: Areas;
+  /** The sample's nine weeks are made up, so its sweeps add nothing to them. */
+  inventsHistory: boolean;
   now: () => number;
   log: Log;
   /** Aborted when the server is stopping. */

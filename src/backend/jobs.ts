@@ -10,12 +10,8 @@ import type {Job} from './scheduler';
 import type {Services} from './services';
 import {topUpSampleHistory} from './standIn/sampleHistory';
 
-export function createJobs(
-  services: Services,
-  channel: PushChannel,
-  inventsHistory: boolean,
-) {
-  const {db, now, settings} = services;
+export function createJobs(services: Services, channel: PushChannel) {
+  const {db, now, settings, inventsHistory} = services;
   let hasSwept = false;
   return {
     sweep: {

@@ -14,6 +14,7 @@ import {runScheduler} from './scheduler';
 import {createServices} from './services';
 import type {Settings} from './settings';
 import type {StandInData} from './standIn/buildStandIn';
+import {sweepsBeforeStart} from './standIn/crowdSources';
 import {topUpSampleHistory} from './standIn/sampleHistory';
 
 export type ServerOptions = {
@@ -49,10 +50,12 @@ export async function startServer(settings: Settings, options: ServerOptions) {
     undoSteps.push(database.close);
     log(`Using ${database.name}`);
     const {db} = database;
+    const inventsHistory = source === 'sample' && sampleHistory;
     const context: Context = {
       settings,
       db,
       areas,
+      inventsHistory,
       now,
       log,
       stopping: stop.signal,
@@ -60,15 +63,17 @@ export async function startServer(settings: Settings, options: ServerOptions) {
 
     if (source === 'recording' && RECORDING)
       await importRecording(context, RECORDING);
-    const inventsHistory = source === 'sample' && sampleHistory;
     if (inventsHistory) await topUpSampleHistory(context);
 
     const providers = await chooseProviders(context, options.adjustStandIn);
     undoSteps.push(providers.close);
     const services = createServices(context, providers, redact);
+    if (inventsHistory || source === 'recording') {
+      services.recent.add(await sweepsBeforeStart(context));
+    }
     await services.synchronize();
     const channel = options.pushChannel ?? createOutboxChannel(db);
-    const jobs = createJobs(services, channel, inventsHistory);
+    const jobs = createJobs(services, channel);
 
     // The stand-in answers at once, so even the first visitor finds every screen filled.
     if (source !== 'live' && (await database.leads())) {
@@ -77,6 +82,7 @@ export async function startServer(settings: Settings, options: ServerOptions) {
         jobs.forecasts.run(),
         jobs.grid.run(),
       ]);
+      await services.synchronize();
     }
 
     const app = await buildApp(services, webRoot);
@@ -89,7 +95,7 @@ export async function startServer(settings: Settings, options: ServerOptions) {
 
     function runJobs() {
       const finished = runScheduler(services, database, jobs);
-      undoSteps.push(() => finished);
+      undoSteps.push(() => finished.then(services.synchronize).catch(() => {}));
     }
     return {url, app, services, jobs, runJobs, close};
   } catch (error) {

@@ -1,10 +1,13 @@
+import pLimit from 'p-limit';
 import type {Context} from './context';
 import {createCollector} from './crowds/collector';
 import {createLiveCrowds} from './crowds/liveCrowds';
+import {createRecentReadings} from './crowds/recentReadings';
 import {readMeta} from './db/queries';
 import {createForecastLoader} from './forecasts/forecastLoader';
 import {createForecastStore} from './forecasts/forecastStore';
 import {createPopulationGrid} from './grid/populationGrid';
+import {createRecorder} from './history/recorder';
 import {createTypicalValues} from './history/typicalValues';
 import type {Redact} from './log';
 import {createPlaceSearch} from './places/placeSearch';
@@ -20,7 +23,9 @@ export function createServices(
   redact: Redact,
 ) {
   const feedLog = createFeedLog(context, redact);
-  const crowds = createLiveCrowds(context);
+  const recorder = createRecorder(context);
+  const recent = createRecentReadings(context);
+  const crowds = createLiveCrowds(context, recent);
   const typical = createTypicalValues(context);
   const forecasts = createForecastStore(context);
   const places = createPlaceSearch(context.areas, forecasts);
@@ -28,26 +33,33 @@ export function createServices(
 
   let id: string | null = null;
 
+  /** Brings memory and the database into step, whichever server runs the jobs. */
+  async function synchronize() {
+    id = (await readMeta(context.db, 'id')) ?? null;
+    const stored = await recorder.store();
+    await crowds.save();
+    await typical.refresh();
+    await recent.refresh(typical.extent().readings, stored);
+    for (const held of [crowds, forecasts, places, grid, feedLog]) {
+      await held.refresh();
+    }
+  }
+  const inTurn = pLimit(1);
+
   return {
     ...context,
-    databaseStatus: () => ({id, lastError: null, backlog: 0}),
+    databaseStatus: () => ({id, lastError: null, backlog: recorder.backlog()}),
     feedLog,
+    recent,
     crowds,
     typical,
     forecasts,
     places,
     grid,
     reportCounts: createReportCounts(context),
-    sweep: createCollector(context, seoul, crowds, feedLog),
+    sweep: createCollector(context, seoul, {crowds, recorder, feedLog}),
     updateForecasts: createForecastLoader(context, tourism, forecasts, feedLog),
 
-    /** Brings memory and the database into step, whichever server runs the jobs. */
-    async synchronize() {
-      id = (await readMeta(context.db, 'id')) ?? null;
-      await crowds.save();
-      for (const held of [crowds, typical, forecasts, places, grid, feedLog]) {
-        await held.refresh();
-      }
-    },
+    synchronize: () => inTurn(synchronize),
   };
 }

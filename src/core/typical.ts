@@ -1,4 +1,4 @@
-import {levelOfMean, scoreOf, type Level} from './levels';
+import {isCalm, levelOfMean, scoreOf, type Level} from './levels';
 import {HOURS_IN_WEEK} from './seoulTime';
 import type {CityWeek} from './wire/crowds';
 
@@ -45,9 +45,16 @@ export function packWeek(week: TypicalWeek): PackedWeek {
   ];
 }
 
-/** A third string of 168 characters: busy-day counts. */
+/** Turns a count of busy days into one of exceptions to the typical level, and back. */
+function exceptionsOf({level, dayCount}: Typical, count: number) {
+  return isCalm(level) ? count : dayCount - count;
+}
+
+/** A third string of 168 characters. It counts exceptions, which are mostly 0 and so compress well. */
 export function packBusyDays(week: TypicalWeek): string {
-  return week.map(at => DIGITS[at?.busyDayCount ?? 0]).join('');
+  return week
+    .map(at => DIGITS[at ? exceptionsOf(at, at.busyDayCount ?? 0) : 0])
+    .join('');
 }
 
 export function unpackWeek(
@@ -60,11 +67,15 @@ export function unpackWeek(
     if (scores[slot] === NOT_ENOUGH) return null;
     const numberIn = (text: string) => DIGITS.indexOf(text.charAt(slot));
     const meanScore = 1 + numberIn(scores) / STEPS_PER_SCORE;
-    return {
+    const typical = {
       meanScore,
       level: levelOfMean(meanScore),
       dayCount: numberIn(dayCounts),
-      busyDayCount: busyDays ? numberIn(busyDays) : undefined,
+    };
+    if (!busyDays) return typical;
+    return {
+      ...typical,
+      busyDayCount: exceptionsOf(typical, numberIn(busyDays)),
     };
   });
 }

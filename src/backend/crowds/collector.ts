@@ -1,117 +1,77 @@
-import pLimit from 'p-limit';
 import {currentReadings, feedAge} from '../../core/freshness';
 import {HOUR} from '../../core/seoulTime';
+import {groupBy} from '../collections';
 import type {Context} from '../context';
-import {reasonOf} from '../errors';
-import {fetchCrowd} from '../providers/crowdFeed';
-import {
-  appliesToEveryCall,
-  ProviderFault,
-  type Provider,
-} from '../providers/request';
+import type {Recorder} from '../history/recorder';
+import type {Provider} from '../providers/request';
 import type {FeedLog} from '../status/feedLog';
+import {createAreaAsker, type Answers} from './askAreas';
 import type {LiveCrowds} from './liveCrowds';
 
-/** The city's service has been seen to fail at four. */
-const CALLS_AT_ONCE = 3;
-const CALL_TIMEOUT_MS = 10_000;
-const SHARE_OF_INTERVAL = 0.8;
-const REFUSALS_IN_A_ROW = 10;
 const LONGEST_PAUSE = HOUR;
+const CAUSES_SHOWN = 3;
 
-const isRefusal = (error: unknown) =>
-  error instanceof ProviderFault && error.kind === 'refused';
+/** Why areas went unread, with counts. A few without a measurement are no fault. */
+function causesOf({measurements, faults}: Answers, areaCount: number) {
+  const counts = [...groupBy(faults, cause => cause)].map(([cause, all]) => ({
+    cause,
+    count: all.length,
+  }));
+  const unmeasured = areaCount - measurements.length - faults.length;
+  if (unmeasured > areaCount / 2) {
+    counts.push({cause: 'the city has no measurement', count: unmeasured});
+  }
+  return counts
+    .sort((a, b) => b.count - a.count)
+    .slice(0, CAUSES_SHOWN)
+    .map(({cause, count}) => `${cause} (${count} of ${areaCount} areas)`)
+    .join('; ');
+}
 
 export function createCollector(
-  {areas, settings, now, stopping}: Context,
+  context: Context,
   provider: Provider,
-  crowds: LiveCrowds,
-  feedLog: FeedLog,
+  held: {crowds: LiveCrowds; recorder: Recorder; feedLog: FeedLog},
 ) {
-  const interval = settings.POLL_SECONDS * 1000;
-  const budget = interval * SHARE_OF_INTERVAL;
-  const timeoutMs = Math.min(CALL_TIMEOUT_MS, budget / 2);
-  /** An area goes to the back when it is asked, so a cut-off sweep starves none. */
-  const queue = new Set(areas.keys());
-  let lastToAnswer: string | undefined;
-  let stoppedSweeps = 0;
-  let pausedUntil = 0;
+  const {areas, settings, now, stopping} = context;
+  const {crowds, recorder, feedLog} = held;
+  const askAreas = createAreaAsker(context, provider);
+  const longestPause = Math.floor(LONGEST_PAUSE / 1000 / settings.POLL_SECONDS);
+  let isRefusing = false;
+  let badKeySweeps = 0;
+  /** A pause is counted in the scheduler's turns, which no change of the clock can move. */
+  let turnsToSkip = 0;
 
-  async function askEveryArea() {
-    const sweep = new AbortController();
-    const end = () => sweep.abort();
-    const deadline = setTimeout(end, budget);
-    stopping.addEventListener('abort', end);
-    const call = {now, timeoutMs, signal: sweep.signal};
-    const outcome: {read: number; fault?: string; stoppedBy?: string} = {
-      read: 0,
-    };
-    let refusals = 0;
-
-    /** A quota refuses every area; retired codes only refuse themselves. */
-    async function refusesEveryone() {
-      refusals = 0;
-      if (!lastToAnswer) return true;
-      return fetchCrowd(provider, lastToAnswer, call).then(
-        () => false,
-        isRefusal,
-      );
+  function errorOf(answers: Answers) {
+    const {stoppedBy, measurements} = answers;
+    if (stoppedBy?.kind === 'key') {
+      return `Stopped and backing off: ${stoppedBy.reason}.`;
     }
-
-    async function askArea(id: string) {
-      if (sweep.signal.aborted) {
-        outcome.fault ??= 'the sweep ran out of time';
-        return;
-      }
-      queue.delete(id);
-      queue.add(id);
-      try {
-        const measurement = await fetchCrowd(provider, id, call);
-        refusals = 0;
-        if (!measurement) return;
-        crowds.receive(measurement);
-        lastToAnswer = id;
-        outcome.read++;
-      } catch (error) {
-        outcome.fault ??= reasonOf(error);
-        if (isRefusal(error)) refusals++;
-        if (appliesToEveryCall(error)) {
-          outcome.stoppedBy ??= reasonOf(error);
-        } else if (refusals >= REFUSALS_IN_A_ROW && (await refusesEveryone())) {
-          outcome.stoppedBy ??= `${REFUSALS_IN_A_ROW} refusals in a row, as when a quota is used up: ${reasonOf(error)}`;
-        }
-        if (outcome.stoppedBy) end();
-      }
+    if (stoppedBy) {
+      return `Stopped and backing off to one call an interval, as every area is refused, which a used-up quota does too: ${stoppedBy.reason}.`;
     }
-
-    await pLimit(CALLS_AT_ONCE).map([...queue], askArea);
-    clearTimeout(deadline);
-    stopping.removeEventListener('abort', end);
-    return outcome;
+    const causes = causesOf(answers, areas.size);
+    if (measurements.length === 0) return `No readings: ${causes}.`;
+    const isFrozen = feedAge(currentReadings(crowds.rows(), now()))?.delayed;
+    if (causes) return `Some areas were not read: ${causes}.`;
+    if (isFrozen) return "Most of the city's readings are over an hour old.";
   }
 
-  const isFrozen = () =>
-    feedAge(currentReadings(crowds.rows(), now()))?.delayed;
-
   return async function sweep() {
-    if (now() < pausedUntil) return;
-    const startedAt = now();
-    const {read, fault, stoppedBy} = await askEveryArea();
-    await crowds.save();
+    if (turnsToSkip-- > 0) return;
+    const answers = await askAreas(isRefusing);
+    const {measurements, stoppedBy} = answers;
+    await recorder.keep(measurements);
+    // A sweep that a stop has cut short counts for the history alone.
     if (stopping.aborted) return;
+    crowds.publish(measurements);
 
-    let error: string | undefined;
-    if (stoppedBy) {
-      const pause = Math.min(interval * 2 ** ++stoppedSweeps, LONGEST_PAUSE);
-      pausedUntil = startedAt + pause;
-      error = `Stopped and backing off: ${stoppedBy}.`;
-    } else {
-      stoppedSweeps = 0;
-      if (read === 0) error = `No readings: ${fault ?? 'the city has none'}.`;
-      else if (isFrozen())
-        error = "The city's newest reading is over an hour old.";
-      else if (fault) error = `Some areas were not read: ${fault}.`;
-    }
-    await feedLog.record('crowds', {updated: read > 0, error});
+    isRefusing = stoppedBy !== undefined;
+    badKeySweeps = stoppedBy?.kind === 'key' ? badKeySweeps + 1 : 0;
+    turnsToSkip = Math.min(2 ** badKeySweeps, longestPause) - 1;
+    await feedLog.record('crowds', {
+      updated: measurements.length > 0,
+      error: errorOf(answers),
+    });
   };
 }

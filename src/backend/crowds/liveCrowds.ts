@@ -1,5 +1,4 @@
 import {sql} from 'drizzle-orm';
-import pLimit from 'p-limit';
 import {calmedAtAfter} from '../../core/alertRules';
 import {MINUTE, seoulIso} from '../../core/seoulTime';
 import {trendOf} from '../../core/trend';
@@ -8,8 +7,7 @@ import type {Context} from '../context';
 import {column, type Db} from '../db/queries';
 import {snapshots} from '../db/schema';
 import type {Measurement} from '../history/measurement';
-import {storeReadings} from '../history/storeReadings';
-import {createRecentReadings} from './recentReadings';
+import type {RecentReadings} from './recentReadings';
 
 type Snapshot = typeof snapshots.$inferSelect;
 
@@ -43,13 +41,17 @@ function toWire(row: Measurement): AreaReading {
 export type LiveCrowds = ReturnType<typeof createLiveCrowds>;
 
 /** Each area's latest reading. It is served from memory, so it outlasts the database. */
-export function createLiveCrowds({db, areas, now, settings}: Context) {
+export function createLiveCrowds(
+  {db, areas, now}: Context,
+  recent: RecentReadings,
+) {
   const latest = new Map<string, Snapshot>();
-  const unsaved: Measurement[] = [];
-  let version = 0;
-  const inTurn = pLimit(1);
+  const unsaved = new Set<string>();
 
-  const recent = createRecentReadings(now);
+  function show(rows: Snapshot[]) {
+    for (const row of rows) latest.set(row.neighborhoodId, row);
+    if (rows.length > 0) recent.add(rows);
+  }
 
   const snapshotOf = (row: Snapshot): LiveSnapshot => ({
     ...toWire(row),
@@ -58,47 +60,48 @@ export function createLiveCrowds({db, areas, now, settings}: Context) {
     trend: trendOf(row, recent.of(row.neighborhoodId)),
   });
 
-  function show(row: Snapshot) {
-    recent.add(row);
-    latest.set(row.neighborhoodId, row);
-    version++;
-  }
-
-  async function save() {
-    const batch = [...unsaved];
-    if (batch.length === 0) return;
-    const ids = new Set(batch.map(row => row.neighborhoodId));
-    await saveSnapshots(
-      db,
-      [...ids].flatMap(id => latest.get(id) ?? []),
+  /** By the city's clock first, as a server's own may have been put back. */
+  function isNewer(row: Snapshot) {
+    const shown = latest.get(row.neighborhoodId);
+    if (!shown) return true;
+    return (
+      (row.observedAt - shown.observedAt || row.fetchedAt - shown.fetchedAt) > 0
     );
-    if (settings.source !== 'recording') await storeReadings(db, batch);
-    unsaved.splice(0, batch.length);
   }
 
   return {
-    version: () => version,
+    version: recent.version,
     calmedAt: (id: string) => latest.get(id)?.calmedAt ?? null,
     rows: () =>
       [...areas.keys()].flatMap(id => latest.get(id) ?? []).map(snapshotOf),
     readingsOf: (id: string) => recent.of(id).map(toWire),
 
-    /** Serves the reading at once; `save` stores it. */
-    receive(measurement: Measurement) {
-      unsaved.push(measurement);
-      const previous = latest.get(measurement.neighborhoodId);
-      if (previous && previous.observedAt > measurement.observedAt) return;
-      const seen = {...measurement, fetchedAt: now()};
-      show({...seen, calmedAt: calmedAtAfter(previous, seen)});
+    /** Serves a whole sweep at once, so that no reply is half old and half new. */
+    publish(sweep: readonly Measurement[]) {
+      const fetchedAt = now();
+      const rows = sweep.flatMap(measurement => {
+        const previous = latest.get(measurement.neighborhoodId);
+        if (previous && previous.observedAt > measurement.observedAt) return [];
+        const seen = {...measurement, fetchedAt};
+        return {...seen, calmedAt: calmedAtAfter(previous, seen)};
+      });
+      show(rows);
+      for (const row of rows) unsaved.add(row.neighborhoodId);
     },
-    save: () => inTurn(save),
+
+    async save() {
+      const rows = [...unsaved].flatMap(id => latest.get(id) ?? []);
+      if (rows.length === 0) return;
+      await saveSnapshots(db, rows);
+      for (const row of rows) {
+        const id = row.neighborhoodId;
+        if (latest.get(id) === row) unsaved.delete(id);
+      }
+    },
 
     /** Takes what an earlier run or another server has stored. */
     async refresh() {
-      for (const row of await db.select().from(snapshots)) {
-        const shown = latest.get(row.neighborhoodId);
-        if (!shown || row.fetchedAt > shown.fetchedAt) show(row);
-      }
+      show((await db.select().from(snapshots)).filter(isNewer));
     },
   };
 }

@@ -1,3 +1,4 @@
+import {MINUTE} from '../../core/seoulTime';
 import {packBusyDays, packWeek, type TypicalWeek} from '../../core/typical';
 import type {CityWeek} from '../../core/wire/crowds';
 import {API} from '../../core/wire/api';
@@ -7,21 +8,24 @@ import type {Router} from '../http/router';
 import type {Services} from '../services';
 
 export function crowdRoutes(router: Router, services: Services) {
-  const {areas, crowds, typical} = services;
+  const {areas, crowds, typical, now} = services;
 
   const slowReply = preparedPer({sharedSeconds: 300});
   router.read(API.neighborhoods, () =>
     slowReply('neighborhoods', 0, () => [...areas.values()]),
   );
 
-  const liveReply = preparedPer({sharedSeconds: 15});
+  // With the app's 15 s between polls, a finished sweep reaches it within 30 s.
+  const liveReply = preparedPer({sharedSeconds: 10});
   router.read(API.snapshots, () =>
     liveReply('', crowds.version(), crowds.rows),
   );
 
   router.read(API.readings, ({query: {neighborhoodId: id}}) => {
     if (!areas.has(id)) throw unknownArea(404, id);
-    return liveReply(id, crowds.version(), () => crowds.readingsOf(id));
+    // Readings also leave the last 24 hours while none arrive.
+    const version = `${crowds.version()} ${Math.floor(now() / MINUTE)}`;
+    return liveReply(id, version, () => crowds.readingsOf(id));
   });
 
   const ofEachArea = <Packed>(pack: (week: TypicalWeek) => Packed) =>

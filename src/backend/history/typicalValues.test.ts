@@ -2,7 +2,7 @@ import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {describe, expect, test} from 'vitest';
 import {DAY, seoulDate, slotOf} from '../../core/seoulTime';
-import {unpackWeek} from '../../core/typical';
+import {unpackWeek, unpackWeeks} from '../../core/typical';
 import {getJson, seoul} from '../testing/client';
 import {database, server, tempDir} from '../testing/perTest';
 import {readingsFrom, typicalHour} from '../testing/readings';
@@ -74,6 +74,37 @@ test('only the latest 12 dates count, in whatever order they arrive, and every r
   );
 });
 
+test('the busy days of an hour are counted, in the rows and in the whole week', async () => {
+  const app = await server({now, history: 'none'});
+  await app.addReadings(
+    ['quiet', 'busy', 'normal', 'crowded', 'quiet'].flatMap((level, at) =>
+      typicalHour('POI007', `${weeksAgo(at + 1)} 19:00`, level),
+    ),
+  );
+  const counts = {level: 'normal', dayCount: 5, busyDayCount: 2};
+  expect(await patternsOf(app, 'POI007')).toMatchObject([counts]);
+  const weeks = unpackWeeks(await getJson(app.url, '/patterns'));
+  expect(weeks.get('POI007')[slotOf(5, 19)]).toMatchObject(counts);
+});
+
+test('holidays run from yesterday, and a year without any costs nothing else', async () => {
+  const app = await server({now: seoul('2026-12-26 12:00')});
+  const {holidays} = await getJson(app.url, '/patterns');
+  expect(holidays.slice(0, 2)).toEqual(['2026-12-25', '2027-01-01']);
+  const {through, lastError} = (await getJson(app.url, '/status')).holidays;
+  expect(lastError).toBeNull();
+  expect(holidays.at(-1).slice(0, 4)).toBe(through.slice(0, 4));
+
+  app.setNow(seoul(`${through} 12:00`) + DAY);
+  await app.sweep();
+  expect((await getJson(app.url, '/status')).holidays.lastError).toMatch(
+    /holidays of \d{4} are unknown/,
+  );
+  const week = await getJson(app.url, '/patterns');
+  expect([week.holidays, unpackWeeks(week).size]).toEqual([[], 121]);
+  expect(await getJson(app.url, '/snapshots')).toHaveLength(121);
+});
+
 test('a recording is imported once, and its replay never enters the history', async () => {
   const recording = join(await tempDir(), 'recording.csv');
   await writeFile(
@@ -133,16 +164,17 @@ describe.skipIf(!hasSharedData)('the real recording (needs ../shared)', () => {
         .flatMap(packed => unpackWeek(packed))
         .map(at => at?.level),
     ).toEqual(expected.map(row => row.level));
-    expect(JSON.stringify(week).length).toBeLessThan(44_000);
+    expect(JSON.stringify(week.areas).length).toBeLessThan(44_000);
 
+    expect(await getJson(app.url, '/snapshots')).toHaveLength(121);
     for (const encoding of ['br', 'gzip']) {
-      const response = await fetch(`${app.url}/snapshots`, {
-        headers: {'accept-encoding': encoding},
-      });
-      expect(await response.json()).toHaveLength(121);
-      expect(
-        Number(response.headers.get('content-length')),
-      ).toBeLessThanOrEqual(1460);
+      const headers = {'accept-encoding': encoding};
+      const sizeOf = async path => {
+        const reply = await fetch(app.url + path, {method: 'HEAD', headers});
+        return Number(reply.headers.get('content-length'));
+      };
+      expect(await sizeOf('/snapshots')).toBeLessThanOrEqual(1460);
+      expect(await sizeOf('/patterns')).toBeLessThanOrEqual(9000);
     }
   }, 120_000);
 });

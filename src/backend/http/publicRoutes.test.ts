@@ -70,6 +70,7 @@ test.each([
 test.each([
   ['/patterns?neighborhoodId=POI999', 404, /no neighborhood "POI999"/],
   ['/reports?neighborhoodId=%00', 404, /no neighborhood/],
+  ['/readings?neighborhoodId=POI999', 404, /no neighborhood "POI999"/],
   ['/grid', 400, /neighborhoodId is missing/],
   ['/grid?neighborhoodId=POI001&neighborhoodId=POI002', 400, /neighborhoodId/],
   ['/forecasts?date=2027-02-30', 400, /No such date/],
@@ -80,6 +81,17 @@ test.each([
   const response = await get(path);
   expect(response.status).toBe(status);
   expect((await response.json()).message).toMatch(message);
+});
+
+test("/status is dated by the server's own clock, also when it is unchanged", async () => {
+  const first = await get('/status');
+  const again = await get('/status', {
+    'if-none-match': first.headers.get('etag'),
+  });
+  expect(again.status).toBe(304);
+  for (const {headers} of [first, again]) {
+    expect(headers.get('date')).toBe('Fri, 08 Jan 2027 10:02:00 GMT');
+  }
 });
 
 describe('the web app', () => {

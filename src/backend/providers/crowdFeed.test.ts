@@ -37,18 +37,31 @@ test.each([
 
 test.each([
   {REPLACE_YN: 'Y'},
-  {AREA_CONGEST_LVL: '조금 붐빔'},
-  {AREA_CONGEST_LVL: 'constructor'},
-  {AREA_PPLTN_MIN: ''},
-  {AREA_PPLTN_MIN: '200'},
-  {AREA_PPLTN_MAX: null},
-  {AREA_PPLTN_MAX: '99999999999'},
-  {PPLTN_TIME: '2026-11-22 19:05'},
-  {PPLTN_TIME: '2026-02-30 10:00'},
-  {PPLTN_TIME: '0000-01-01 00:00'},
-  {AREA_CD: undefined},
+  {AREA_CONGEST_LVL: '', AREA_PPLTN_MIN: null, AREA_PPLTN_MAX: undefined},
 ])('a record with %j is not a reading', changes => {
   expect(read(changes)).toBeNull();
+});
+
+test.each([
+  [{AREA_CONGEST_LVL: '조금 붐빔'}, /level "조금 붐빔" is unknown/],
+  [{AREA_CONGEST_LVL: 'constructor'}, /level .* is unknown/],
+  [{AREA_PPLTN_MIN: ''}, /head counts/],
+  [{AREA_PPLTN_MIN: '200'}, /head counts/],
+  [{AREA_PPLTN_MAX: null}, /head counts/],
+  [{AREA_PPLTN_MAX: '99999999999'}, /head counts/],
+  [{PPLTN_TIME: '2026-11-22 19:05'}, /clock may be behind/],
+  [{PPLTN_TIME: '2026-02-30 10:00'}, /time "2026-02-30 10:00" cannot be read/],
+  [{PPLTN_TIME: '0000-01-01 00:00'}, /cannot be read/],
+  [{PPLTN_TIME: undefined}, /cannot be read/],
+  [{AREA_CD: undefined}, /names no area/],
+])('a record with %j is refused with its cause', (changes, cause) => {
+  expect(() => read(changes)).toThrow(cause);
+});
+
+test('a time may have seconds', () => {
+  expect(read({PPLTN_TIME: '2026-11-22 18:25:30'}).observedAt).toBe(
+    seoul('2026-11-22 18:25:30'),
+  );
 });
 
 test('a reply for another area, and a waiting page, are refusals', () => {

@@ -11,6 +11,8 @@ import {ask, parseReply, ProviderFault, type Provider} from './request';
 import {assertNoData, seoulUrl} from './seoulOpenData';
 
 const CLOCK_TOLERANCE = MINUTE;
+/** A reply is about 3 KB. */
+const MAX_REPLY_KB = 256;
 
 const RecordsSchema = v.object({
   'SeoulRtd.citydata_ppltn': v.array(v.looseObject({})),
@@ -22,12 +24,34 @@ const HeadCountSchema = v.pipe(
   CountSchema,
   v.maxValue(MAX_HEAD_COUNT),
 );
-const PopulationSchema = v.object({
-  AREA_CONGEST_LVL: v.pipe(v.string(), v.trim()),
-  AREA_PPLTN_MIN: HeadCountSchema,
-  AREA_PPLTN_MAX: HeadCountSchema,
-  PPLTN_TIME: v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\d \d\d:\d\d$/)),
-});
+const HeadCountsSchema = v.pipe(
+  v.object({AREA_PPLTN_MIN: HeadCountSchema, AREA_PPLTN_MAX: HeadCountSchema}),
+  v.check(counts => counts.AREA_PPLTN_MIN <= counts.AREA_PPLTN_MAX),
+);
+
+const unreadable = (cause: string) => new ProviderFault('unreadable', cause);
+const quoted = (value: unknown) => JSON.stringify(String(value).slice(0, 30));
+
+function levelOf(word: unknown) {
+  const level = LEVELS_BY_CITY_WORD.get(String(word).trim());
+  if (!level) throw unreadable(`the level ${quoted(word)} is unknown`);
+  return level;
+}
+
+function timeOf(text: unknown, now: number) {
+  const [, date = '', clock] =
+    /^(\d{4}-\d\d-\d\d) (\d\d:\d\d(?::\d\d)?)$/.exec(String(text).trim()) ?? [];
+  const time = seoulInstant(date, clock);
+  if (!date || !(time >= EARLIEST_READING)) {
+    throw unreadable(`the time ${quoted(text)} cannot be read`);
+  }
+  if (time > now + CLOCK_TOLERANCE) {
+    throw unreadable(
+      "the city's time is in the future, so this server's clock may be behind",
+    );
+  }
+  return time;
+}
 
 /** Null when the city has no measurement of the area just now. */
 export function readCrowdReply(
@@ -49,21 +73,21 @@ export function readCrowdReply(
       'the city answered for another area, as it does with its trial key',
     );
   }
-  const {success, output} = v.safeParse(PopulationSchema, record);
   // REPLACE_YN marks the city's own average, sent in place of a measurement.
-  if (!success || !record?.AREA_CD || record.REPLACE_YN === 'Y') return null;
+  if (!record || record.REPLACE_YN === 'Y') return null;
+  const {AREA_CONGEST_LVL, AREA_PPLTN_MIN, AREA_PPLTN_MAX, PPLTN_TIME} = record;
+  if (!(AREA_CONGEST_LVL || AREA_PPLTN_MIN || AREA_PPLTN_MAX)) return null;
 
-  const {AREA_PPLTN_MIN: popMin, AREA_PPLTN_MAX: popMax, PPLTN_TIME} = output;
-  const level = LEVELS_BY_CITY_WORD.get(output.AREA_CONGEST_LVL);
-  const observedAt = seoulInstant(
-    PPLTN_TIME.slice(0, 10),
-    PPLTN_TIME.slice(11),
-  );
-  const isPast =
-    observedAt >= EARLIEST_READING && observedAt <= now + CLOCK_TOLERANCE;
-  return level && popMin <= popMax && isPast
-    ? {neighborhoodId, observedAt, level, popMin, popMax}
-    : null;
+  if (!record.AREA_CD) throw unreadable('the reply names no area');
+  const {success, output} = v.safeParse(HeadCountsSchema, record);
+  if (!success) throw unreadable('the head counts are not a range');
+  return {
+    neighborhoodId,
+    observedAt: timeOf(PPLTN_TIME, now),
+    level: levelOf(AREA_CONGEST_LVL),
+    popMin: output.AREA_PPLTN_MIN,
+    popMax: output.AREA_PPLTN_MAX,
+  };
 }
 
 export function fetchCrowd(
@@ -74,6 +98,6 @@ export function fetchCrowd(
   return ask(
     seoulUrl(provider, `json/citydata_ppltn/1/5/${neighborhoodId}`),
     body => readCrowdReply(body, neighborhoodId, call.now()),
-    call,
+    {...call, maxKb: MAX_REPLY_KB},
   );
 }

@@ -11,6 +11,8 @@ import {assertNoData, seoulUrl} from './seoulOpenData';
 
 export const GRID_PAGE_SIZE = 1000;
 const TIMEOUT_MS = 60_000;
+/** A page is about 1,000 KB. */
+const MAX_REPLY_KB = 4096;
 
 const RowSchema = v.object({
   YMD: v.string(),
@@ -74,6 +76,6 @@ export function fetchGridRows(
   return askInPieces(
     seoulUrl(provider, `xml/Se250MSpopLocalResd/${first}/${last}/`),
     readGridReply,
-    {timeoutMs: TIMEOUT_MS, signal},
+    {timeoutMs: TIMEOUT_MS, maxKb: MAX_REPLY_KB, signal},
   );
 }

@@ -18,8 +18,10 @@ export function createFeedLog({db, now, log}: Context, redact: Redact) {
 
   const logged = new Map<FeedName, string | null>();
   function logChange(name: FeedName, error: string | null) {
-    if (error === (logged.get(name) ?? null)) return;
-    logged.set(name, error);
+    // A count that differs from sweep to sweep is not a new error.
+    const causes = error?.replace(/\(\d+ of /g, '') ?? null;
+    if (causes === (logged.get(name) ?? null)) return;
+    logged.set(name, causes);
     log(`The ${name} feed${error ? `: ${error}` : ' is working again.'}`);
   }
 

@@ -74,6 +74,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** Also does what the passing of time calls for, such as folding a finished day. */
     async sweep() {
       await jobs.sweep.run();
+      await services.synchronize();
       await jobs.housekeeping.run();
       await services.synchronize();
     },
