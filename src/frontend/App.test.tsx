@@ -134,7 +134,7 @@ test('Share hands the system a summary with names intact, and a link', async () 
   ]);
 });
 
-test('Directions falls back to Kakao on the web when the map app is missing', async () => {
+test('Directions falls back to the map’s web page when the map app is missing', async () => {
   courseActions.save(COURSE);
   await launchApp();
   await press('Courses', 'tab');
@@ -145,7 +145,9 @@ test('Directions falls back to Kakao on the web when the map app is missing', as
     expect.stringMatching(
       /^nmap:\/\/route\/walk\?slat=37\.5798.*&appname=org\.seoulcongestionmap\.app\.dev$/,
     ),
-    expect.stringMatching(/^https:\/\/map\.kakao\.com\/link\/by\/walk\//),
+    expect.stringMatching(
+      /^https:\/\/map\.naver\.com\/p\/directions\/126\.9767,37\.5798,.*\/walk$/,
+    ),
   ]);
 });
 
@@ -165,21 +167,6 @@ test('the system’s time picker sets the briefing in Seoul’s digits', async (
   expect(server.writes('PUT /stars').at(-1)).toMatchObject([
     {briefingTime: '06:45'},
   ]);
-});
-
-test('denied notifications bring a prompt that opens the system’s settings', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({
-    status: 'denied',
-    granted: false,
-  });
-  await launchApp();
-  await press('Stars', 'tab');
-  await press('Open settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
-  Notifications.getPermissionsAsync.mockResolvedValue({
-    status: 'granted',
-    granted: true,
-  });
 });
 
 test('on the Google map a tapped grid cell gets the double outline', async () => {

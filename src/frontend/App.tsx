@@ -2,6 +2,7 @@ import {ToastHost} from './components/ToastHost';
 import {Surroundings} from './contexts/Surroundings';
 import {useReportOutcomes} from './hooks/useReporting';
 import {useServerSync} from './hooks/useServerSync';
+import {useStarNames} from './hooks/useStarNames';
 import {PageStack} from './navigation/PageStack';
 import {appServices, type Services} from './services';
 import {useHomeScreenUpdates} from './background/useHomeScreenUpdates';
@@ -20,6 +21,7 @@ export function App({services = appServices}: {services?: Services}) {
 function Upkeep() {
   useServerSync();
   useReportOutcomes();
+  useStarNames();
   useHomeScreenUpdates();
   return null;
 }

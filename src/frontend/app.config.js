@@ -2,15 +2,20 @@ const {serverUrl} = require('./config/serverUrl');
 const {version} = require('./package.json');
 
 const VARIANTS = {
-  development: {idSuffix: '.dev', nameSuffix: ' Dev'},
-  production: {idSuffix: '', nameSuffix: ''},
+  development: {idSuffix: '.dev', nameSuffix: ' Dev', schemeSuffix: '-dev'},
+  production: {idSuffix: '', nameSuffix: '', schemeSuffix: ''},
 };
 const variantName = process.env.APP_VARIANT || 'development';
 const variant = VARIANTS[variantName];
 if (!variant)
   throw new Error(`APP_VARIANT must be ${Object.keys(VARIANTS).join(' or ')}.`);
 
-const server = serverUrl({release: variantName === 'production'});
+const buildNumber = process.env.APP_BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(buildNumber))
+  throw new Error('APP_BUILD_NUMBER must be a whole number from 1.');
+
+const release = variantName === 'production';
+const server = serverUrl({release});
 const linksOpenTheApp = server.protocol === 'https:';
 const appId = `org.seoulcongestionmap.app${variant.idSuffix}`;
 const appGroup = `group.${appId}`;
@@ -26,7 +31,7 @@ module.exports = {
   name: `Seoul Congestion Map${variant.nameSuffix}`,
   slug: 'seoul-congestion-map',
   version,
-  scheme: 'seoulcongestion',
+  scheme: `seoulcongestion${variant.schemeSuffix}`,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -43,12 +48,20 @@ module.exports = {
   },
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     associatedDomains: linksOpenTheApp ? [`applinks:${server.host}`] : [],
     entitlements: {'com.apple.security.application-groups': [appGroup]},
+    config: {usesNonExemptEncryption: false},
+    // App Store Connect wants a reason for every framework that is linked, used or not.
+    infoPlist: {
+      NSPhotoLibraryUsageDescription:
+        'This app does not use your photos. The library that shares its text is able to.',
+    },
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
@@ -79,6 +92,9 @@ module.exports = {
   },
   plugins: [
     './config/withoutRemotePush',
+    // Built with the iOS 27 SDK, an app without scenes stops at launch.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
+    ['expo-dev-client', {addGeneratedScheme: !release}],
     ['expo-font', {fonts: FONTS}],
     ['expo-localization', {supportedLocales: ['en', 'ko']}],
     [
@@ -92,7 +108,8 @@ module.exports = {
           'Shows the quiet places near you. Your position never leaves this phone.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission:
+          'This app does not use your motion. The library that finds your position is able to.',
       },
     ],
     ['expo-notifications', {icon: './assets/mark-plain.png', color: '#1459D9'}],

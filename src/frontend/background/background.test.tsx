@@ -24,6 +24,7 @@ import {
   tapGoogleMap,
 } from '../testing/launchApp';
 import {AREAS, NOW, SNAPSHOTS, standInServer} from '../testing/standInServer';
+import {androidWidget} from './AndroidWidget';
 import {defineBackgroundTasks} from './tasks';
 import {widgetContent} from './widgetContent';
 
@@ -65,7 +66,7 @@ test('acceptance 5 and 11: the widget lists a new star, and empties with "Delete
     'Busy',
     '#F0761E',
     '18:25',
-    'seoulcongestion://place/POI003',
+    'seoulcongestion-dev://place/POI003',
   ]) {
     expect(widget().toLowerCase()).toContain(part.toLowerCase());
   }
@@ -171,6 +172,22 @@ describe('what a widget lists', () => {
       '동네 3 약간 붐빔',
     ]);
     expect(note).toMatch(/^샘플 데이터 · /);
+  });
+
+  test('says that a stale level was last seen, to a screen reader too', () => {
+    const stale = widgetContent(inputs, NOW + 20 * MINUTE);
+    expect(stale.rows[2].level).toBe('Last seen busy');
+    expect(
+      JSON.stringify(buildWidgetTree(androidWidget(stale).light)),
+    ).toContain('"accessibilityLabel":"Area 3, Last seen busy"');
+  });
+
+  test('keeps the name of a star that the city no longer lists', () => {
+    const names = {name: 'Old Market', nameKo: '옛 시장'};
+    const stars = [starOf('POI099', {names})];
+    expect(widgetContent({...inputs, stars}, NOW).rows).toMatchObject([
+      {name: 'Old Market', level: 'No longer listed'},
+    ]);
   });
 
   test('has the day beside the time, whether or not it is drawn again by Sunday', () => {

@@ -1,27 +1,37 @@
 import type {IntlShape} from 'react-intl';
-import {currentReadings, feedAge} from '../../core/freshness';
+import {currentReadings, feedAge, type Reading} from '../../core/freshness';
 import {seoulClock, seoulDate} from '../../core/seoulTime';
 import type {Neighborhood} from '../../core/wire/areas';
 import type {LiveSnapshot} from '../../core/wire/crowds';
-import type {Star} from '../../core/wire/device';
 import type {Source} from '../../core/wire/status';
-import {levelWord, sourceText} from '../wording/crowdWords';
-import {defineMessages} from '../wording/defineMessages';
+import {defineMessages} from '../../core/wording/defineMessages';
+import {levelWord, sourceText} from '../../core/wording/levelWords';
 import {placeLink} from '../platform/links';
-import {nameOf} from '../wording/placeNames';
+import type {KeptStar} from '../stores/stars';
 import {sharedMessages} from '../wording/sharedMessages';
+import {starMessages, starName} from '../wording/starWords';
 import {LEVEL_SWATCHES} from '../lib/theme';
 import {dateText} from '../wording/timeWords';
 
 const m = defineMessages({
-  empty: {id: 'widget.empty', defaultMessage: 'Add stars in the app'},
+  empty: {
+    id: 'widget.empty',
+    defaultMessage: 'Add stars in the app',
+    description: 'The home-screen widget while no place is starred',
+  },
+  lastSeen: {
+    id: 'widget.lastSeen',
+    defaultMessage: 'Last seen {level}',
+    description:
+      'An old crowd level beside a name on the widget, such as "Last seen busy". Keep it short.',
+  },
 });
 
 const MOST_ROWS = 3;
 
 export type WidgetInputs = {
   intl: IntlShape;
-  stars: readonly Star[];
+  stars: readonly KeptStar[];
   neighborhoods: readonly Neighborhood[];
   snapshots: readonly LiveSnapshot[];
   source: Source | undefined;
@@ -39,6 +49,13 @@ export type WidgetContent = {
   /** The update time, or the empty text. */
   note: string;
 };
+
+function levelText(intl: IntlShape, reading: Reading | undefined) {
+  const level = levelWord(intl, reading?.level);
+  return reading?.stale
+    ? intl.formatMessage(m.lastSeen, {level: level.toLowerCase()})
+    : level;
+}
 
 /** All that either platform's widget shows. */
 export function widgetContent(
@@ -58,13 +75,17 @@ export function widgetContent(
         });
 
   return {
-    rows: stars.slice(0, MOST_ROWS).map(({neighborhoodId: id}) => {
+    rows: stars.slice(0, MOST_ROWS).map(star => {
+      const id = star.neighborhoodId;
       const area = neighborhoods.find(each => each.id === id);
-      const reading = readings.get(id);
+      const unlisted = !area && neighborhoods.length > 0;
+      const reading = unlisted ? undefined : readings.get(id);
       return {
         link: placeLink(id),
-        name: area ? nameOf(intl, area) : id,
-        level: levelWord(intl, reading?.level),
+        name: starName(intl, star, area),
+        level: unlisted
+          ? intl.formatMessage(starMessages.unlisted)
+          : levelText(intl, reading),
         color: LEVEL_SWATCHES[reading?.level ?? 'none'].fill,
         faded: reading?.stale ?? false,
       };

@@ -4,7 +4,6 @@ import {parse, registerDynamicLanguage} from '@ast-grep/napi';
 import assert from 'node:assert/strict';
 import {spawnSync} from 'node:child_process';
 import fs from 'node:fs';
-
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
@@ -69,9 +68,7 @@ function checkBundles(out) {
   }
 }
 
-function checkProjects() {
-  assert.equal(expo('prebuild --no-install', RELEASE).status, 0);
-
+function checkAndroidProject() {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
   const asked = [
     ...manifest.matchAll(
@@ -92,12 +89,35 @@ function checkProjects() {
     assert.ok(manifest.includes(part), `The Android manifest lacks ${part}`);
   }
 
-  const app = 'ios/SeoulCongestionMap';
-  // expo-dev-client removes the local network's from a release build.
-  const reasons = read(`${app}/Info.plist`).match(
-    /NS(?!LocalNetwork)\w+UsageDescription/g,
+  const schemes = [...manifest.matchAll(/android:scheme="([^"]+)"/g)];
+  assert.deepEqual(
+    new Set(schemes.map(([, scheme]) => scheme)),
+    new Set(['https', 'seoulcongestion']),
   );
-  assert.deepEqual(reasons, ['NSLocationWhenInUseUsageDescription']);
+}
+
+function checkIosProject() {
+  const app = 'ios/SeoulCongestionMap';
+  const plist = read(`${app}/Info.plist`);
+  // expo-location links CoreMotion and react-native-share links Photos.
+  // expo-dev-client removes the local network's from a release build.
+  const reasons = plist.match(/NS(?!LocalNetwork)\w+UsageDescription/g).sort();
+  assert.deepEqual(reasons, [
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+  const korean = read(`${app}/Supporting/ko.lproj/InfoPlist.strings`);
+  for (const reason of reasons)
+    assert.ok(korean.includes(reason), `${reason} has no Korean`);
+
+  assert.match(plist, /EXExpoAppSceneDelegate/, 'iOS 27 needs scenes');
+  assert.match(
+    read(`${app}/AppDelegate.swift`),
+    /ExpoReactNativeFactoryProvider/,
+  );
+  assert.doesNotMatch(plist, /seoulcongestion-dev|exp\+/);
+
   const entitlements = read(`${app}/SeoulCongestionMap.entitlements`);
   assert.match(entitlements, /group\.org\.seoulcongestionmap\.app</);
   assert.doesNotMatch(entitlements, /aps-environment/);
@@ -131,7 +151,9 @@ assert.ok(
 const out = fs.mkdtempSync(join(tmpdir(), 'phone-bundles-'));
 try {
   checkSwiftSyntax();
-  checkProjects();
+  assert.equal(expo('prebuild --no-install', RELEASE).status, 0);
+  checkAndroidProject();
+  checkIosProject();
   checkBundles(out);
   console.log('Both phone apps bundle and prebuild.');
 } finally {

@@ -1,7 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 import {useIntl} from 'react-intl';
+import {defineMessages} from '../../core/wording/defineMessages';
 import {useServices} from '../contexts/ServicesContext';
-import {defineMessages} from '../wording/defineMessages';
+import {logFailureOf} from '../platform/failureLog';
 
 const m = defineMessages({
   allow: {id: 'push.allow', defaultMessage: 'Allow notifications'},
@@ -18,7 +19,7 @@ export function usePushPermission() {
   });
 
   async function ask() {
-    await push.register();
+    await push.register().catch(logFailureOf('Asking for notifications'));
     await Promise.all([refetch(), sync()]);
   }
 

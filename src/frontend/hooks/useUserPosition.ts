@@ -1,64 +1,61 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import * as Location from 'expo-location';
 import type {LatLng} from '../../core/geometry';
 import {MINUTE} from '../../core/seoulTime';
+import {logFailure} from '../platform/failureLog';
+import {locator} from '../platform/locator';
+import type {Permission} from '../platform/permission';
 import {showPermissionSettings} from '../services/permissionSettings';
 import {settingsActions, useSettings} from '../stores/settings';
 
 const PERMISSION_KEY = ['locationPermission'];
 
-// Browsers take maximumAge too; without it they may answer with any old fix.
-const FIX_OPTIONS = {
-  accuracy: Location.Accuracy.Balanced,
-  maximumAge: MINUTE / 2,
-  mayShowUserSettingsDialog: false,
-};
-
-/** Prompts on the first launch only. */
-async function isLocationAllowed(): Promise<boolean> {
-  const firstLaunch = !useSettings.getState().askedForLocation;
-  if (firstLaunch) settingsActions.change({askedForLocation: true});
-  const {status} = await (firstLaunch
-    ? Location.requestForegroundPermissionsAsync()
-    : Location.getForegroundPermissionsAsync());
-  return status === 'granted';
+/** A permission that cannot be read is one that the app does not have. */
+function orUndetermined(answer: Promise<Permission>): Promise<Permission> {
+  return answer.catch(error => {
+    logFailure('Reading the location permission', error);
+    return 'undetermined';
+  });
 }
 
-async function currentPosition(): Promise<LatLng> {
-  const {coords} =
-    (await Location.getLastKnownPositionAsync({
-      maxAge: FIX_OPTIONS.maximumAge,
-    })) ?? (await Location.getCurrentPositionAsync(FIX_OPTIONS));
-  return {lat: coords.latitude, lng: coords.longitude};
+/** Prompts on the first launch only. */
+function permissionAtLaunch() {
+  if (useSettings.getState().askedForLocation) return locator.permission();
+  settingsActions.note({askedForLocation: true});
+  return locator.requestPermission();
 }
 
 /** The position lives in memory only: it is never stored or sent. */
 export function useUserPosition() {
   const queryClient = useQueryClient();
-  const permission = useQuery({
+  const {data: permission} = useQuery({
     queryKey: PERMISSION_KEY,
-    queryFn: isLocationAllowed,
+    queryFn: () => orUndetermined(permissionAtLaunch()),
   });
-  const allowed = permission.data === true;
+  const allowed = permission === 'granted';
   const fix = useQuery({
     queryKey: ['position'],
-    queryFn: currentPosition,
+    queryFn: () =>
+      locator.position().catch(error => {
+        // Some browsers tell of a withdrawn permission in no other way.
+        void queryClient.invalidateQueries({queryKey: PERMISSION_KEY});
+        throw error;
+      }),
     enabled: allowed,
     refetchInterval: MINUTE,
   });
 
   return {
     position: allowed ? fix.data : undefined,
-    denied: permission.data === false || permission.isError,
+    denied: permission !== undefined && !allowed,
     /** Asks for permission if need be, then for a new position. */
     async locate(): Promise<LatLng | 'denied' | 'unavailable'> {
       if (!allowed) {
-        const before = await Location.getForegroundPermissionsAsync();
-        const {status} = await Location.requestForegroundPermissionsAsync();
-        queryClient.setQueryData(PERMISSION_KEY, status === 'granted');
-        if (status !== 'granted') {
+        const before = await orUndetermined(locator.permission());
+        const answer = await orUndetermined(locator.requestPermission());
+        queryClient.setQueryData(PERMISSION_KEY, answer);
+        if (answer !== 'granted') {
           // Where the system would not ask, only its settings can help.
-          if (before.status === 'denied') showPermissionSettings();
+          if (before === 'denied') showPermissionSettings();
           return 'denied';
         }
       }

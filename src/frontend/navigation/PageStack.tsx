@@ -67,7 +67,11 @@ export function PageStack() {
           screenOptions={{headerShown: false}}>
           <Stack.Screen name="Home" component={MainTabs} />
           <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Neighborhood" component={NeighborhoodScreen} />
+          <Stack.Screen
+            name="Neighborhood"
+            component={NeighborhoodScreen}
+            getId={({params}) => params.id}
+          />
           <Stack.Screen
             name="CourseEditor"
             component={CourseEditorScreen}

@@ -19,7 +19,7 @@ export const linking: LinkingOptions<StackParams> = {
         },
       },
       Search: 'search',
-      Neighborhood: 'place/:id',
+      Neighborhood: {path: 'place/:id', parse: {id: id => id.toUpperCase()}},
       CourseEditor: 'courses/:id',
     },
   },

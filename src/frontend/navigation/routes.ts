@@ -5,7 +5,7 @@ import {
 
 /** Parameters that come from links are text, and may be anything. */
 export type TabParams = {
-  Map: {day?: string; hour?: string} | undefined;
+  Map: {place?: string; day?: string; hour?: string} | undefined;
   Weekend: {date?: string; region?: string} | undefined;
   Stars: undefined;
   Courses: undefined;

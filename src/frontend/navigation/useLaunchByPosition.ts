@@ -1,11 +1,13 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {Platform, type ViewProps} from 'react-native';
+import {Dimensions, Platform, type ViewProps} from 'react-native';
 import {SEOUL_BOUNDS, withinBounds} from '../../core/geometry';
 import {useUserPosition} from '../hooks/useUserPosition';
 import {mapViewActions, useMapView} from '../stores/mapView';
 import type {StackParams} from './routes';
 
+/** A window this wide shows the whole city well, so it stays on that. */
+const WIDE_WINDOW = 800;
 const WEB_INPUT_EVENTS = ['pointerdown', 'keydown', 'wheel'];
 
 /**
@@ -42,9 +44,10 @@ export function useLaunchByPosition(
       slot === null &&
       selectedId === null;
     if (!untouchedMap) return;
-    if (withinBounds(position, SEOUL_BOUNDS))
+    if (!withinBounds(position, SEOUL_BOUNDS))
+      navigation.navigate('Home', {screen: 'Weekend'});
+    else if (Dimensions.get('window').width < WIDE_WINDOW)
       mapViewActions.look({kind: 'point', center: position});
-    else navigation.navigate('Home', {screen: 'Weekend'});
   }, [ready, position, navigation]);
 
   return {onTouchStart: () => (decided.current = true)};

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import type {Notifier, PushPermission} from './notifier.types';
+import type {Notifier} from './notifier.types';
+import {askIfUndetermined, permissionOf} from './permission';
 
 const ANDROID_CHANNEL = 'alerts';
 
@@ -12,13 +13,8 @@ Notifications.setNotificationHandler({
   }),
 });
 
-function permissionOf({
-  granted,
-  status,
-}: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
-}
+const permission = async () =>
+  permissionOf(await Notifications.getPermissionsAsync());
 
 function ensureChannel(name: string) {
   return Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
@@ -28,14 +24,14 @@ function ensureChannel(name: string) {
 }
 
 export const notifier: Notifier = {
-  permission: async () =>
-    permissionOf(await Notifications.getPermissionsAsync()),
+  permission,
 
-  async requestPermission(channelName) {
-    // Android 13 shows no prompt until a channel exists.
-    await ensureChannel(channelName);
-    return permissionOf(await Notifications.requestPermissionsAsync());
-  },
+  requestPermission: channelName =>
+    askIfUndetermined(permission, async () => {
+      // Android 13 shows no prompt until a channel exists.
+      await ensureChannel(channelName);
+      await Notifications.requestPermissionsAsync();
+    }),
 
   async show({id, title, body, neighborhoodId}, channelName) {
     await ensureChannel(channelName);

@@ -1,8 +1,9 @@
-import type {Notifier, PushPermission} from './notifier.types';
+import type {Notifier} from './notifier.types';
+import {askIfUndetermined, type Permission} from './permission';
 
 const openListeners = new Set<(neighborhoodId: string | null) => void>();
 
-async function permission(): Promise<PushPermission> {
+async function permission(): Promise<Permission> {
   // Safari on a phone, and any page on plain HTTP, has no Notification.
   if (!('Notification' in window)) return 'denied';
   return Notification.permission === 'default'
@@ -13,11 +14,8 @@ async function permission(): Promise<PushPermission> {
 export const notifier: Notifier = {
   permission,
 
-  async requestPermission() {
-    if ((await permission()) === 'undetermined')
-      await Notification.requestPermission();
-    return permission();
-  },
+  requestPermission: () =>
+    askIfUndetermined(permission, async () => Notification.requestPermission()),
 
   async show({id, title, body, neighborhoodId}) {
     try {

@@ -1,28 +1,30 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import * as Haptics from 'expo-haptics';
 import {Platform} from 'react-native';
 import {App} from '../App';
 import {useDevice} from '../stores/device';
 import {useMapView} from '../stores/mapView';
-import {hideToast} from '../stores/toast';
 import {createServices} from '../services';
 import {clearReplyCache} from '../services/replyCache';
 import {wipeLocalData} from '../services/wipeLocalData';
-import {NOW} from './standInServer';
+import {locationPermission, notificationPermission} from './permissions';
+import {NOW, SERVER_ORIGIN} from './standInServer';
 
 export const hidden = {includeHiddenElements: true};
 
 export function freshPhone() {
   jest.useFakeTimers({now: NOW});
   jest.clearAllMocks();
+  locationPermission.reset();
+  notificationPermission.reset();
   wipeLocalData();
-  hideToast();
   clearReplyCache({except: []});
   useDevice.setState({idsToDelete: []});
   useMapView.setState(useMapView.getInitialState());
 }
 
-export const phoneServices = () => createServices('https://crowds.example');
+export const phoneServices = () => createServices(SERVER_ORIGIN);
 
 /** By default, longer than a sheet that has just opened ignores taps. */
 export const settle = (ms = 700) =>
@@ -62,6 +64,13 @@ export async function tapGoogleMap({lat, lng}) {
   });
   await settle();
 }
+
+/** The haptics that the user felt. Android's `selectionAsync` needs a permission that the app blocks. */
+export const hapticsFelt = () =>
+  (Platform.OS === 'android'
+    ? Haptics.performAndroidHapticsAsync
+    : Haptics.selectionAsync
+  ).mock.calls.length;
 
 export const starOf = (neighborhoodId, changes = {}) => ({
   neighborhoodId,

@@ -1,6 +1,7 @@
 // Stand-ins for what only a phone has.
 import fc from 'fast-check';
 import 'react-native-gesture-handler/jestSetup';
+import './appState';
 
 fc.configureGlobal({seed: 2027, numRuns: 200});
 
@@ -57,32 +58,40 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-jest.mock('expo-haptics', () => {
-  const played = jest.fn(async () => {});
-  return {
-    selectionAsync: played,
-    performAndroidHapticsAsync: played,
-    AndroidHaptics: {},
-  };
-});
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics/src/Haptics.types'),
+  selectionAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
 
 jest.mock('expo-location', () => {
-  const permission = jest.fn(async () => ({status: 'denied'}));
+  const {locationPermission: permission} = require('./permissions');
+  const onceAllowed = answer => async () => {
+    if (!permission.read().granted) throw new Error('Not authorized');
+    return answer;
+  };
   return {
-    Accuracy: {},
-    getForegroundPermissionsAsync: permission,
-    requestForegroundPermissionsAsync: permission,
-    getLastKnownPositionAsync: async () => null,
-    getCurrentPositionAsync: jest.fn(),
+    Accuracy: {Balanced: 3},
+    getForegroundPermissionsAsync: jest.fn(async () => permission.read()),
+    requestForegroundPermissionsAsync: jest.fn(() =>
+      permission.request().then(permission.read),
+    ),
+    getLastKnownPositionAsync: onceAllowed(null),
+    getCurrentPositionAsync: jest.fn(
+      onceAllowed({coords: {latitude: 37.5, longitude: 126.9}}),
+    ),
   };
 });
 
 jest.mock('expo-notifications', () => {
-  const permission = jest.fn(async () => ({status: 'granted', granted: true}));
+  const {
+    notificationPermission: permission,
+    readNotificationPermission: read,
+  } = require('./permissions');
   return {
-    AndroidImportance: {},
-    getPermissionsAsync: permission,
-    requestPermissionsAsync: permission,
+    AndroidImportance: {HIGH: 6},
+    getPermissionsAsync: jest.fn(async () => read()),
+    requestPermissionsAsync: jest.fn(() => permission.request().then(read)),
     setNotificationHandler() {},
     setNotificationChannelAsync: async () => null,
     scheduleNotificationAsync: jest.fn(async () => ''),

@@ -1,6 +1,9 @@
+import {createHash} from 'node:crypto';
 import {LEVELS} from '../../core/levels';
 import {EMPTY_WEEK, packWeek, typicalOf} from '../../core/typical';
+import {checkedRequest} from './checkedRequest';
 
+export const SERVER_ORIGIN = 'https://crowds.example';
 export const NOW = Date.parse('2027-01-08T18:30:00+09:00');
 
 export const AREAS = Array.from({length: 8}, (_, index) => {
@@ -54,8 +57,23 @@ export const weekOfArea = index =>
 
 const feed = {updatedAt: null, ageSeconds: null, lastError: null};
 
+// The app survives a refusal, so a wrong request would otherwise go unnoticed.
+const wrongRequests = [];
+afterEach(() => expect(wrongRequests.splice(0)).toEqual([]));
+
+/** Rows that have a field of the query's name must match it. */
+function narrowed(reply, query) {
+  if (!Array.isArray(reply)) return reply;
+  return reply.filter(row =>
+    Object.entries(query).every(
+      ([name, value]) => (row[name] ?? value) === value,
+    ),
+  );
+}
+
 /**
- * Answers `fetch` in the shapes of the wire schemas, and records what was written.
+ * Answers `fetch` in the shapes of the wire schemas, and records what was asked.
+ * A request that breaks the contract in core/wire fails the test.
  * The browser tests run the same screens against the real server.
  */
 export function standInServer() {
@@ -79,6 +97,8 @@ export function standInServer() {
       },
       '/reports': {quiet: 0, normal: 0, busy: 0, crowded: 0},
       '/messages': [],
+      '/places': [],
+      '/readings': [],
       '/forecast-dates': ['2027-01-09'],
       '/forecasts': [
         {
@@ -105,27 +125,44 @@ export function standInServer() {
     },
     /** By "METHOD /path": the status and body to answer with instead. */
     refusals: {},
+    /** Sent with every reply, by lower-case name. */
+    headers: {},
     writes: route =>
       server.requests
         .filter(request => request.route === route)
         .map(request => request.body),
   };
 
-  global.fetch = async (url, {method = 'GET', body}) => {
+  function answer({operation, route, query}) {
+    if (server.refusals[route]) return server.refusals[route];
+    const reply = operation.reply && server.replies[operation.path];
+    return [operation.status ?? 200, narrowed(reply, query)];
+  }
+
+  global.fetch = async (url, init = {}) => {
+    let request;
+    try {
+      request = checkedRequest(SERVER_ORIGIN, url, init);
+    } catch (error) {
+      wrongRequests.push(`${init.method ?? 'GET'} ${url}: ${error.message}`);
+      throw error;
+    }
     if (!server.reachable) throw new TypeError('Network request failed');
-    const path = url.replace(/^\w+:\/\/[^/]+|\?.*/g, '');
-    const route = `${method} ${path}`;
-    server.requests.push({route, body: body && JSON.parse(body)});
-    const [status, reply] = server.refusals[route] ?? [
-      200,
-      server.replies[path],
-    ];
+    const {operation, ...asked} = request;
+    server.requests.push(asked);
+
+    const [usualStatus, reply] = answer(request);
+    const text = JSON.stringify(reply) ?? '';
+    const headers = {...server.headers};
+    if (usualStatus === 200 && operation.access !== 'device')
+      headers.etag = `"${createHash('sha1').update(text).digest('hex')}"`;
+    const unchanged = request.heldTag && request.heldTag === headers.etag;
+    const status = unchanged ? 304 : usualStatus;
     return {
       status,
       ok: status < 300,
-      headers: {get: () => null},
-      json: async () => reply,
-      text: async () => JSON.stringify(reply),
+      headers: {get: name => headers[name.toLowerCase()] ?? null},
+      text: async () => (unchanged ? '' : text),
     };
   };
   return server;
