@@ -1,3 +1,5 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {TapShield} from './components/TapShield';
 import {ToastHost} from './components/ToastHost';
 import {Surroundings} from './contexts/Surroundings';
 import {useReportOutcomes} from './hooks/useReporting';
@@ -10,9 +12,13 @@ import {useHomeScreenUpdates} from './background/useHomeScreenUpdates';
 export function App({services = appServices}: {services?: Services}) {
   return (
     <Surroundings services={services}>
-      <PageStack />
-      <ToastHost />
-      <Upkeep />
+      <TapShield>
+        <BottomSheetModalProvider>
+          <PageStack />
+          <ToastHost />
+          <Upkeep />
+        </BottomSheetModalProvider>
+      </TapShield>
     </Surroundings>
   );
 }

@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
@@ -28,11 +27,7 @@ export function Surroundings({
           <QueryClientProvider client={services.queryClient}>
             <LanguageProvider>
               <ThemeProvider>
-                <CityProvider>
-                  <BottomSheetModalProvider>
-                    {children}
-                  </BottomSheetModalProvider>
-                </CityProvider>
+                <CityProvider>{children}</CityProvider>
               </ThemeProvider>
             </LanguageProvider>
           </QueryClientProvider>
