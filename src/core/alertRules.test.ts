@@ -9,7 +9,16 @@ import {
   isQuietHours,
   quietestHourLeft,
 } from './alertRules';
-import {DAY, HOUR, MINUTE, seoulClock, seoulInstant, slotOf} from './seoulTime';
+import {mayBeClosed} from './gates';
+import {
+  DAY,
+  HOUR,
+  MINUTE,
+  seoulClock,
+  seoulInstant,
+  slotAt,
+  slotOf,
+} from './seoulTime';
 import {EMPTY_WEEK, typicalOf} from './typical';
 
 const friday = clock => seoulInstant('2027-01-08', clock);
@@ -67,8 +76,10 @@ test('neither alert is due in quiet hours or on a stale reading', () => {
     fc.property(anyTime, fc.boolean(), (now, stale) => {
       const reading = {...seen('quiet', now), stale};
       const allowed = !stale && !isQuietHours(now);
-      expect(isQuietAlertDue(reading, now, now)).toBe(allowed);
-      expect(earlyWarningFor(reading, alwaysBusy, now) !== null).toBe(allowed);
+      expect(isQuietAlertDue(reading, now, now, null)).toBe(allowed);
+      expect(earlyWarningFor(reading, alwaysBusy, now, null) !== null).toBe(
+        allowed,
+      );
     }),
   );
 });
@@ -101,8 +112,32 @@ test('the briefing times due are those of the past hour, across midnight too', (
 
 test('the quietest hour left is the lowest mean before 23:00, the earliest on a tie', () => {
   const week = fridayMeans({6: 1, 9: 2, 15: 1.2, 21: 1.2, 23: 1});
-  expect(quietestHourLeft(week, friday('08:00'))).toBe(15);
-  expect(quietestHourLeft(week, friday('15:03'))).toBe(15);
-  expect(quietestHourLeft(week, friday('16:00'))).toBe(21);
-  expect(quietestHourLeft(week, friday('22:00'))).toBeNull();
+  expect(quietestHourLeft(week, friday('08:00'), null)).toBe(15);
+  expect(quietestHourLeft(week, friday('15:03'), null)).toBe(15);
+  expect(quietestHourLeft(week, friday('16:00'), null)).toBe(21);
+  expect(quietestHourLeft(week, friday('22:00'), null)).toBe('unknown');
+  expect(quietestHourLeft(week, friday('23:00'), null)).toBeNull();
+});
+
+test('nothing offers a gated place for an hour when it may be closed', () => {
+  const gate = {closedWeekdays: [2]};
+  const anyWeek = fc.array(
+    fc.integer({min: 1, max: 4}).map(mean => typicalOf(mean, 6, 1)),
+    {minLength: 168, maxLength: 168},
+  );
+  fc.assert(
+    fc.property(anyTime, anyWeek, (now, week) => {
+      const reading = seen('quiet', now);
+      const isOpen = !mayBeClosed(gate, slotAt(now));
+      expect(isQuietAlertDue(reading, now, now, gate)).toBe(isOpen);
+      expect(earlyWarningFor(reading, week, now, gate)).toEqual(
+        isOpen ? earlyWarningFor(reading, week, now, null) : null,
+      );
+      const hour = quietestHourLeft(week, now, gate);
+      const weekday = Math.floor(slotAt(now) / 24);
+      expect(hour === null || !mayBeClosed(gate, slotOf(weekday, hour))).toBe(
+        true,
+      );
+    }),
+  );
 });

@@ -1,4 +1,5 @@
 import type {Reading} from './freshness';
+import {mayBeClosed} from './gates';
 import {isCalm, type Level} from './levels';
 import {
   DAY,
@@ -8,10 +9,10 @@ import {
   seoulClock,
   slotAt,
   startOfSeoulDay,
-  type Slot,
 } from './seoulTime';
-import type {TypicalWeek} from './typical';
+import type {Typical, TypicalWeek} from './typical';
 import {verdictFor} from './verdict';
+import type {Gate} from './wire/areas';
 import type {PushMessage} from './wire/device';
 
 export const QUIET_ALERT_INTERVAL = 3 * HOUR;
@@ -55,13 +56,18 @@ export function calmedAtAfter(
     : null;
 }
 
+/** A gated place that calms while it may be closed has only emptied. */
 export function isQuietAlertDue(
   reading: Reading,
   calmedAt: number,
   now: number,
+  gate: Gate | null,
 ): boolean {
   return (
-    !reading.stale && isCalm(reading.level) && inSameWakingHours(calmedAt, now)
+    !reading.stale &&
+    isCalm(reading.level) &&
+    inSameWakingHours(calmedAt, now) &&
+    ![calmedAt, now].some(time => mayBeClosed(gate, slotAt(time)))
   );
 }
 
@@ -70,12 +76,13 @@ export function earlyWarningFor(
   reading: Reading,
   week: TypicalWeek,
   now: number,
-): {slot: Slot; level: Level} | null {
-  if (isQuietHours(now)) return null;
+  gate: Gate | null,
+): {hour: number; usual: Typical} | null {
+  if (isQuietHours(now) || mayBeClosed(gate, slotAt(now))) return null;
   const verdict = verdictFor(reading, week, now);
-  return verdict.kind === 'busyFrom'
-    ? {slot: verdict.slot, level: verdict.usual}
-    : null;
+  if (verdict.kind !== 'busyFrom') return null;
+  const usual = week[verdict.slot];
+  return usual ? {hour: hourOf(verdict.slot), usual} : null;
 }
 
 /** Each briefing time that fell in the last hour, as its HH:mm and its instant. */
@@ -87,20 +94,28 @@ export function briefingTimesDue(now: number): {clock: string; at: number}[] {
   });
 }
 
-/** The lowest mean from this hour until 23:00, the earliest on a tie. */
+/**
+ * The lowest mean from this hour until 23:00, the earliest on a tie, and never while the
+ * place may be closed. Null when no such hour is left, and 'unknown' when none has a value.
+ */
 export function quietestHourLeft(
   week: TypicalWeek,
   now: number,
-): number | null {
+  gate: Gate | null,
+): number | 'unknown' | null {
   const current = slotAt(now);
+  let isAnyLeft = false;
   let best: {hour: number; meanScore: number} | undefined;
   for (let hour = hourOf(current); hour < WAKING_HOURS.until; hour++) {
-    const usual = week[current - hourOf(current) + hour];
+    const slot = current - hourOf(current) + hour;
+    if (mayBeClosed(gate, slot)) continue;
+    isAnyLeft = true;
+    const usual = week[slot];
     if (usual && usual.meanScore < (best?.meanScore ?? Infinity)) {
       best = {hour, meanScore: usual.meanScore};
     }
   }
-  return best?.hour ?? null;
+  return best?.hour ?? (isAnyLeft ? 'unknown' : null);
 }
 
 export function expiryOf(kind: PushMessage['kind'], now: number): number {

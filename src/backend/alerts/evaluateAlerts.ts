@@ -3,7 +3,7 @@ import {expiryOf} from '../../core/alertRules';
 import {PushMessageSchema} from '../../core/wire/device';
 import {inBatches} from '../collections';
 import type {Context} from '../context';
-import {occasionsAt, type CityState} from './occasions';
+import {newsAt, type CityState} from './news';
 import type {Push, PushChannel} from './pushChannel';
 import {recipientsOf, recordSent, type Recipient} from './recipients';
 
@@ -17,7 +17,7 @@ export async function evaluateAlerts(
 ): Promise<number> {
   const {db, stopping} = state;
   const now = state.now();
-  const occasions = occasionsAt(state, now);
+  const {occasions} = newsAt(state, now);
   const limit = pLimit(BATCHES_AT_ONCE);
   let acceptedCount = 0;
 
@@ -51,7 +51,7 @@ export async function evaluateAlerts(
       const accepted = await channel.send(pushes);
       // A refused push uses up no limit, so the next evaluation tries it again.
       const reached = pushes.filter((_, at) => accepted[at]);
-      await recordSent(db, kind, reached, now);
+      await recordSent(db, reached, !channel.awaitsCollection);
       acceptedCount += reached.length;
     });
   }

@@ -9,6 +9,7 @@ import {stillRegistered} from './recipients';
 /** The local channel: it keeps each push until it expires, for the app to collect. */
 export function createOutboxChannel(db: Db): PushChannel {
   return {
+    awaitsCollection: true,
     async send(pushes) {
       await db.execute(sql`
         insert into outbox (id, device_id, occasion, kind, title, body, neighborhood_id, created_at, expires_at)
@@ -28,6 +29,26 @@ export function createOutboxChannel(db: Db): PushChannel {
   };
 }
 
+export const unexpiredOf = (deviceId: string, now: number) =>
+  and(eq(outbox.deviceId, deviceId), gt(outbox.expiresAt, now));
+
+export const OLDEST_FIRST = [asc(outbox.createdAt), asc(outbox.occasion)];
+
+export function messageOf({
+  deviceId,
+  occasion,
+  createdAt,
+  expiresAt,
+  ...text
+}: typeof outbox.$inferSelect): PushMessage {
+  return {
+    ...text,
+    createdAt: seoulIso(createdAt),
+    expiresAt: seoulIso(expiresAt),
+  };
+}
+
+/** All that is held, as it was sent, whether or not it still holds. */
 export async function messagesOf(
   db: Db,
   deviceId: string,
@@ -36,13 +57,9 @@ export async function messagesOf(
   const rows = await db
     .select()
     .from(outbox)
-    .where(and(eq(outbox.deviceId, deviceId), gt(outbox.expiresAt, now)))
-    .orderBy(asc(outbox.createdAt), asc(outbox.occasion));
-  return rows.map(({deviceId, occasion, createdAt, expiresAt, ...text}) => ({
-    ...text,
-    createdAt: seoulIso(createdAt),
-    expiresAt: seoulIso(expiresAt),
-  }));
+    .where(unexpiredOf(deviceId, now))
+    .orderBy(...OLDEST_FIRST);
+  return rows.map(messageOf);
 }
 
 export async function forgetExpiredMessages(db: Db, now: number) {

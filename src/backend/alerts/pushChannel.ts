@@ -16,4 +16,6 @@ export type Push = Pick<
 export interface PushChannel {
   /** Resolves to whether each push was accepted. */
   send(pushes: Push[]): Promise<boolean[]>;
+  /** An accepted push only waits, and uses up a limit once the device collects it. */
+  awaitsCollection?: boolean;
 }

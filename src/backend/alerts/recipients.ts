@@ -4,14 +4,14 @@ import type {Language, PushMessage} from '../../core/wire/device';
 import {column, type Db} from '../db/queries';
 import {sentAlerts} from '../db/schema';
 
-type Kind = PushMessage['kind'];
+export type Kind = PushMessage['kind'];
 
 /** Something to tell: its subject is an area's id, or a briefing's time. */
 export type Occasion = {
   subject: string;
-  /** Only alerts that were switched on by then are sent. */
+  /** When it began. It is sent once, and only where the alert was switched on by then. */
   at: number;
-  /** A device that was sent this kind and subject after then has had its share. */
+  /** A device that collected this kind and subject after then has had its share. */
   limitFrom: number;
 };
 
@@ -24,51 +24,61 @@ export type Recipient = {
   starred: string[] | null;
 };
 
-const WANTS: Record<Kind, SQL> = {
-  quiet: sql`neighborhood_id = due.subject and quiet_alert_since <= due.at`,
-  warning: sql`neighborhood_id = due.subject and early_warn`,
-  briefing: sql`briefing_time = due.subject and briefing_since <= due.at`,
+/** Whether a row of `stars` had asked for the alert by then, and still does. */
+export const WANTS: Record<Kind, (subject: SQL, at: SQL) => SQL> = {
+  quiet: (subject, at) =>
+    sql`stars.neighborhood_id = ${subject} and quiet_alert_since <= ${at}`,
+  warning: subject => sql`stars.neighborhood_id = ${subject} and early_warn`,
+  briefing: (subject, at) =>
+    sql`briefing_time = ${subject} and briefing_since <= ${at}`,
 };
 
-const ALL_STARS = sql`(
-  select json_agg(neighborhood_id order by position) from stars
-  where stars.device_id = wanted.device_id)`;
+export const starredBy = (deviceId: SQL) => sql<string[] | null>`(
+  select json_agg(stars.neighborhood_id order by position) from stars
+  where stars.device_id = ${deviceId})`;
 
 export async function recipientsOf(db: Db, kind: Kind, occasions: Occasion[]) {
   if (occasions.length === 0) return [];
   const {rows} = await db.execute<Recipient>(sql`
     with wanted as (
-      select distinct device_id, due.subject, due.limit_from
+      select distinct device_id, due.subject, due.at, due.limit_from
       from unnest(
         ${column(occasions, 'text', due => due.subject)},
         ${column(occasions, 'timestamptz', due => due.at)},
         ${column(occasions, 'timestamptz', due => due.limitFrom)}) as due (subject, at, limit_from)
-      join stars on ${WANTS[kind]}
+      join stars on ${WANTS[kind](sql`due.subject`, sql`due.at`)}
     )
     select device_id as "deviceId", push_token as "pushToken", language, subject,
-      ${kind === 'briefing' ? ALL_STARS : sql`null`} as starred
+      ${kind === 'briefing' ? starredBy(sql`wanted.device_id`) : sql`null`} as starred
     from wanted join devices using (device_id)
     where push_token is not null and not exists (
       select from sent_alerts as sent
       where sent.device_id = wanted.device_id and sent.kind = ${kind}
-        and sent.subject = wanted.subject and sent.sent_at > wanted.limit_from)
+        and sent.subject = wanted.subject
+        and (sent.sent_at >= wanted.at or sent.collected and sent.sent_at > wanted.limit_from))
     order by device_id`);
   return rows;
 }
 
-export async function recordSent(
-  db: Db,
-  kind: Kind,
-  recipients: Pick<Recipient, 'deviceId' | 'subject'>[],
-  now: number,
-) {
+type Sent = Pick<Recipient, 'deviceId' | 'subject'> & {
+  kind: Kind;
+  createdAt: number;
+};
+
+/** A collection may be recorded before its own sending is, so a row only ever moves forward. */
+export async function recordSent(db: Db, alerts: Sent[], collected: boolean) {
+  if (alerts.length === 0) return;
   await db.execute(sql`
-    insert into sent_alerts (device_id, subject, kind, sent_at)
-    select sent.*, ${kind}, ${new Date(now).toISOString()}::timestamptz from unnest(
-      ${column(recipients, 'uuid', to => to.deviceId)},
-      ${column(recipients, 'text', to => to.subject)}) as sent (device_id)
+    insert into sent_alerts as held (device_id, subject, kind, sent_at, collected)
+    select sent.*, ${collected}::boolean from unnest(
+      ${column(alerts, 'uuid', alert => alert.deviceId)},
+      ${column(alerts, 'text', alert => alert.subject)},
+      ${column(alerts, 'text', alert => alert.kind)},
+      ${column(alerts, 'timestamptz', alert => alert.createdAt)}) as sent (device_id)
     where ${stillRegistered(sql`sent.device_id`)}
-    on conflict (device_id, kind, subject) do update set sent_at = excluded.sent_at`);
+    on conflict (device_id, kind, subject) do update
+    set (sent_at, collected) = (excluded.sent_at, excluded.collected)
+    where (excluded.sent_at, excluded.collected) > (held.sent_at, held.collected)`);
 }
 
 /** A device that was deleted during the evaluation must not fail the batch that it is in. */

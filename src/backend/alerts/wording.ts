@@ -1,92 +1,164 @@
+import {createIntl} from '@formatjs/intl';
+import korean from '../../../messages/ko.json';
 import type {Reading} from '../../core/freshness';
-import type {Level} from '../../core/levels';
-import {hourLabel, inSeoul, seoulClock, seoulDate} from '../../core/seoulTime';
+import {mayBeClosed} from '../../core/gates';
+import {isCalm, type Level} from '../../core/levels';
+import {shortNamesOf} from '../../core/names';
+import {seoulClock, slotAt} from '../../core/seoulTime';
+import type {Typical} from '../../core/typical';
 import type {Neighborhood} from '../../core/wire/areas';
 import type {Language} from '../../core/wire/device';
 import type {Source} from '../../core/wire/status';
-import {CITY_WORDS} from '../providers/fields';
+import {
+  defineMessages,
+  type Formatter,
+} from '../../core/wording/defineMessages';
+import {levelWord, sourceText} from '../../core/wording/levelWords';
+import {momentText, spokenHour} from '../../core/wording/timeWords';
 
-const ENGLISH = {
-  sources: {sample: 'Sample data', recording: 'Replay of recorded data'},
-  nameOf: (area: Neighborhood) => area.name,
-  level: (level: Level): string => level,
-  quietTitle: (name: string) => `${name} is now quiet`,
-  calmerTitle: (name: string) => `${name} has calmed down`,
-  quietBody: (level: string, clock: string) =>
-    `It was busy, and is now ${level} (measured at ${clock}).`,
-  warningTitle: (name: string) => `${name} usually gets busy soon`,
-  warningBody: (level: string, usual: string, clock: string) =>
-    `It is ${level} now, and usually ${usual} at ${clock}.`,
-  briefingTitle: 'Your briefing',
-  noData: 'no data',
-  dayFormat: 'MMM d',
-  lastSeen: (level: string, when: string) => `last seen ${level} at ${when}`,
-  quietestHour: (clock: string) => `usually quietest at ${clock}`,
-};
+const m = defineMessages({
+  quietTitle: {
+    id: 'alert.quietTitle',
+    defaultMessage: '{name} is now quiet',
+    description:
+      'A notification: a starred place went from busy to the lowest level',
+  },
+  calmerTitle: {
+    id: 'alert.calmerTitle',
+    defaultMessage: '{name} has calmed down',
+    description: 'A notification: a starred place went from busy to normal',
+  },
+  quietBody: {
+    id: 'alert.quietBody',
+    defaultMessage: 'It was busy, and is now {level} (measured at {time}).',
+  },
+  warningTitle: {
+    id: 'alert.warningTitle',
+    defaultMessage: '{name} is usually busy from {hour}',
+    description:
+      'A notification. It states a record, and must not read as a prediction.',
+  },
+  warningBody: {
+    id: 'alert.warningBody',
+    defaultMessage:
+      'It is {level} now. That hour was busy on {busyDays} of {days, plural, one {# recorded day} other {# recorded days}}, and today may differ.',
+  },
+  briefingTitle: {id: 'alert.briefingTitle', defaultMessage: 'Your briefing'},
+  lastSeen: {
+    id: 'alert.lastSeen',
+    defaultMessage: 'last seen {level} at {time}',
+    description: 'In a briefing, after a place’s name, when its reading is old',
+  },
+  mayBeClosed: {
+    id: 'alert.mayBeClosed',
+    defaultMessage: 'may be closed now',
+    description:
+      'In a briefing, after the name of a place with gates, instead of its level',
+  },
+  quietestHour: {
+    id: 'alert.quietestHour',
+    defaultMessage: 'usually quietest at {hour}',
+    description: 'Ends a place’s line in a briefing',
+  },
+  noHistory: {
+    id: 'alert.noHistory',
+    defaultMessage: 'not enough history for today',
+    description:
+      'Ends a place’s line in a briefing, instead of its quietest hour',
+  },
+  holiday: {
+    id: 'alert.holiday',
+    defaultMessage: 'Today is a public holiday, so this goes by Sundays.',
+    description:
+      'Ends a notification whose typical levels are those recorded on Sundays',
+  },
+});
 
-const KOREAN: typeof ENGLISH = {
-  sources: {sample: '샘플 데이터', recording: '기록 데이터 재생'},
-  nameOf: area => area.nameKo,
-  level: level => CITY_WORDS[level],
-  quietTitle: name => `${name}, 지금 한산해요`,
-  calmerTitle: name => `${name}, 혼잡이 풀렸어요`,
-  quietBody: (level, clock) => `지금은 ‘${level}’ 단계예요 (${clock} 측정).`,
-  warningTitle: name => `${name}, 평소 곧 붐비는 시간이에요`,
-  warningBody: (level, usual, clock) =>
-    `지금은 ‘${level}’, 평소 ${clock}에는 ‘${usual}’ 단계예요.`,
-  briefingTitle: '오늘의 브리핑',
-  noData: '데이터 없음',
-  dayFormat: 'M월 d일',
-  lastSeen: (level, when) => `${when} 기준 ${level}`,
-  quietestHour: clock => `평소 ${clock}에 가장 한산`,
+// English is each message's default, so it needs no catalog.
+const FORMATTERS: Record<Language, Formatter> = {
+  en: createIntl({locale: 'en', defaultLocale: 'en'}),
+  ko: createIntl({locale: 'ko', defaultLocale: 'en', messages: korean}),
 };
 
 export type Wording = ReturnType<typeof wordingFor>;
 
 /** What the alerts say. Titles are labelled unless the data is live. */
-export function wordingFor(language: Language, source: Source, now: number) {
-  const words = language === 'ko' ? KOREAN : ENGLISH;
-  const labelled = (title: string) =>
-    source === 'live' ? title : `${title} · ${words.sources[source]}`;
+export function wordingFor(
+  language: Language,
+  {now, source, isHoliday}: {now: number; source: Source; isHoliday: boolean},
+) {
+  const intl = FORMATTERS[language];
+  const say = intl.formatMessage;
+  const dotted = (...parts: (string | null)[]) =>
+    parts.filter(Boolean).join(' · ');
+  const labelled = (title: string) => dotted(title, sourceText(intl, source));
+  const nameOf = (area: Neighborhood) =>
+    shortNamesOf(area)[language === 'ko' ? 'nameKo' : 'name'];
+  const wordOf = (level: Level | undefined) =>
+    levelWord(intl, level).toLowerCase();
+  const holidayNote = isHoliday ? say(m.holiday) : null;
+  const slot = slotAt(now);
 
-  function levelNow(reading: Reading | undefined) {
-    if (!reading) return words.noData;
-    const {level, stale, observedAt} = reading;
-    if (!stale) return words.level(level);
-    const isToday = seoulDate(observedAt) === seoulDate(now);
-    const format = isToday ? 'HH:mm' : `${words.dayFormat} HH:mm`;
-    return words.lastSeen(
-      words.level(level),
-      inSeoul(observedAt).toFormat(format),
-    );
+  function levelNow({gate}: Neighborhood, reading: Reading | undefined) {
+    // A crowd at a palace after hours is worth knowing of; an empty one is not.
+    const isBusy = reading && !reading.stale && !isCalm(reading.level);
+    if (mayBeClosed(gate, slot) && !isBusy) return say(m.mayBeClosed);
+    const level = wordOf(reading?.level);
+    return reading?.stale
+      ? say(m.lastSeen, {
+          level,
+          time: momentText(intl, reading.observedAt, now),
+        })
+      : level;
+  }
+
+  function outlook(quietest: number | 'unknown' | null) {
+    if (quietest === null) return null;
+    return quietest === 'unknown'
+      ? say(m.noHistory)
+      : say(m.quietestHour, {hour: spokenHour(intl, quietest)});
   }
 
   return {
     quiet(area: Neighborhood, {level, observedAt}: Reading) {
-      const title = level === 'quiet' ? words.quietTitle : words.calmerTitle;
+      const title = level === 'quiet' ? m.quietTitle : m.calmerTitle;
       return {
-        title: labelled(title(words.nameOf(area))),
-        body: words.quietBody(words.level(level), seoulClock(observedAt)),
+        title: labelled(say(title, {name: nameOf(area)})),
+        body: say(m.quietBody, {
+          level: wordOf(level),
+          time: seoulClock(observedAt),
+        }),
       };
     },
-    warning: (area: Neighborhood, live: Level, usual: Level, hour: number) => ({
-      title: labelled(words.warningTitle(words.nameOf(area))),
-      body: words.warningBody(
-        words.level(live),
-        words.level(usual),
-        hourLabel(hour),
-      ),
-    }),
-    briefingTitle: labelled(words.briefingTitle),
-    briefingLine(
+    warning(
+      area: Neighborhood,
+      {level}: Reading,
+      {hour, usual}: {hour: number; usual: Typical},
+    ) {
+      const record = say(m.warningBody, {
+        level: wordOf(level),
+        busyDays: usual.busyDayCount ?? 0,
+        days: usual.dayCount,
+      });
+      return {
+        title: labelled(
+          say(m.warningTitle, {
+            name: nameOf(area),
+            hour: spokenHour(intl, hour),
+          }),
+        ),
+        body: holidayNote ? `${record} ${holidayNote}` : record,
+      };
+    },
+    briefingFrame: {
+      title: labelled(say(m.briefingTitle)),
+      footnote: holidayNote,
+    },
+    briefingLine: (
       area: Neighborhood,
       reading: Reading | undefined,
-      quietestHour: number | null,
-    ) {
-      const line = `${words.nameOf(area)}: ${levelNow(reading)}`;
-      return quietestHour === null
-        ? line
-        : `${line} · ${words.quietestHour(hourLabel(quietestHour))}`;
-    },
+      quietest: number | 'unknown' | null,
+    ) =>
+      dotted(`${nameOf(area)}: ${levelNow(area, reading)}`, outlook(quietest)),
   };
 }

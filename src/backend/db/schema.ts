@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {
   boolean,
   customType,
@@ -98,6 +99,16 @@ export const devices = pgTable('devices', {
   pushToken: text(),
   platform: text().$type<DeviceSettings['platform']>(),
   language: text().$type<DeviceSettings['language']>().notNull().default('en'),
+  /** To within a day. */
+  heardAt: instant()
+    .notNull()
+    .default(sql`now()`),
+});
+
+/** Kept for an hour, to turn down the requests that were on their way. */
+export const deletedDevices = pgTable('deleted_devices', {
+  idHash: text().primaryKey(),
+  deletedAt: instant().notNull(),
 });
 
 const owner = () =>
@@ -131,6 +142,8 @@ export const sentAlerts = pgTable(
     /** An area's id, or a briefing's time. */
     subject: text().notNull(),
     sentAt: instant().notNull(),
+    /** One that never reached the device uses up no limit. */
+    collected: boolean().notNull().default(true),
   },
   row => [primaryKey({columns: [row.deviceId, row.kind, row.subject]})],
 );

@@ -2,29 +2,24 @@ import {asc, eq} from 'drizzle-orm';
 import {seoulIso} from '../../core/seoulTime';
 import type {DeviceRecord, DeviceSettings} from '../../core/wire/device';
 import {messagesOf} from '../alerts/outbox';
-import {takeTurn, type Db} from '../db/queries';
-import {devices, reports, sentAlerts} from '../db/schema';
+import type {Db} from '../db/queries';
+import {devices, sentAlerts} from '../db/schema';
 import {reportsOf} from '../reports/reportRecords';
+import {writeFor} from './lifetime';
 import {starsOf} from './stars';
 
 export async function saveSettings(
   db: Db,
   deviceId: string,
   settings: DeviceSettings,
+  now: number,
 ) {
-  await db
-    .insert(devices)
-    .values({deviceId, ...settings})
-    .onConflictDoUpdate({target: devices.deviceId, set: settings});
-}
-
-/** Stars, alert limits and messages go with the device's row. */
-export function forgetDevice(db: Db, deviceId: string) {
-  return db.transaction(async transaction => {
-    await takeTurn(transaction, deviceId);
-    await transaction.delete(reports).where(eq(reports.deviceId, deviceId));
-    await transaction.delete(devices).where(eq(devices.deviceId, deviceId));
-  });
+  await writeFor(db, deviceId, now, transaction =>
+    transaction
+      .insert(devices)
+      .values({deviceId, heardAt: now, ...settings})
+      .onConflictDoUpdate({target: devices.deviceId, set: settings}),
+  );
 }
 
 export async function recordOf(
@@ -49,6 +44,7 @@ export async function recordOf(
 
   return {
     ...(device ?? {deviceId, pushToken: null, platform: null, language: 'en'}),
+    heardAt: device ? seoulIso(device.heardAt) : null,
     lastAlertAt: latestOf(sent.filter(row => row.kind !== 'briefing')),
     lastBriefingAt: latestOf(sent.filter(row => row.kind === 'briefing')),
     stars: await starsOf(db, deviceId),

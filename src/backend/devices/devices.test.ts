@@ -1,14 +1,17 @@
+import {once} from 'node:events';
+import {request} from 'node:http';
 import {sql} from 'drizzle-orm';
 import * as v from 'valibot';
 import {afterAll, beforeAll, expect, test} from 'vitest';
+import {DAY, HOUR, seoulIso} from '../../core/seoulTime';
 import {DeviceRecordSchema} from '../../core/wire/device';
+import {deletedDevices, devices} from '../db/schema';
 import {
   ADDRESS_REQUESTS_A_MINUTE,
   DEVICE_REQUESTS_A_MINUTE,
 } from '../http/rateLimits';
 import {getJson, phoneAt, seoul, starOf} from '../testing/client';
 import {server as ownServer} from '../testing/perTest';
-import {typicalHour} from '../testing/readings';
 import {startTestServer} from '../testing/startTestServer';
 
 const now = seoul('2027-01-08 08:00');
@@ -21,7 +24,6 @@ afterAll(() => server.close());
 
 test("stars and settings may come in either order, and the phone's list replaces the server's", async () => {
   const phone = phoneAt(server);
-  await server.addReadings(typicalHour('POI099', '2027-01-01 12:00', 'busy'));
   const stars = [
     starOf('POI099'),
     starOf('POI007', {briefing: true, briefingTime: '07:30'}),
@@ -90,10 +92,80 @@ test("check 11: deleting a device leaves no row of it in any table, and touches 
   ).toBe(1);
 });
 
+test('a star that the city has dropped, and of which nothing is recorded, holds up no other', async () => {
+  const phone = phoneAt(server);
+  expect(server.services.areas.has('POI099')).toBe(false);
+  await phone.register([starOf('POI099'), starOf('POI007')]);
+  expect((await phone.call('GET', '/device')).body.stars).toHaveLength(2);
+});
+
+test('a write that a deletion has overtaken brings nothing back', async () => {
+  const own = await ownServer({now, history: 'none'});
+  const phone = phoneAt(own);
+  await phone.register([starOf('POI007')]);
+  const slow = request(`${own.url}/stars`, {
+    method: 'PUT',
+    headers: {'x-device-id': phone.id, 'content-type': 'application/json'},
+  });
+  slow.write('[');
+  await phone.call('DELETE', '/device');
+  slow.end(`${JSON.stringify(starOf('POI007'))}]`);
+  const [answer] = await once(slow, 'response');
+  expect(answer.resume().statusCode).toBe(410);
+
+  const report = {
+    id: crypto.randomUUID(),
+    neighborhoodId: 'POI003',
+    level: 'busy',
+    createdAt: seoulIso(now),
+  };
+  for (const late of [
+    ['PUT', '/device', SETTINGS],
+    ['POST', '/reports', report],
+  ]) {
+    expect((await phone.call(...late)).body.code).toBe('DEVICE_DELETED');
+  }
+  expect((await phone.call('GET', '/device')).status).toBe(404);
+
+  const traces = () => own.services.db.select().from(deletedDevices);
+  expect(JSON.stringify(await traces())).not.toContain(phone.id);
+  own.setNow(now + HOUR);
+  expect((await phone.call('PUT', '/device', SETTINGS)).status).toBe(204);
+  await own.sweep();
+  expect(await traces()).toEqual([]);
+});
+
+test('a device is forgotten after a year of silence, and no sooner', async () => {
+  const own = await ownServer({now, history: 'none'});
+  const [silent, listening, starring] = [1, 2, 3].map(() => phoneAt(own));
+  for (const phone of [silent, listening, starring])
+    await phone.register([starOf('POI007')]);
+  async function keptAfter(days) {
+    own.setNow(now + days * DAY);
+    await own.sweep();
+    return (await own.services.db.select().from(devices))
+      .map(row => row.deviceId)
+      .sort();
+  }
+
+  expect(await keptAfter(365)).toHaveLength(3);
+  await listening.messages();
+  await starring.call('PUT', '/stars', []);
+  expect(await keptAfter(367)).toEqual([listening.id, starring.id].sort());
+  expect(await keptAfter(732)).toEqual([]);
+});
+
 test.each([
   ['/stars', [starOf('POI999')], 400, /no neighborhood "POI999"/],
   ['/stars', [starOf('POI001'), starOf('POI001')], 400, /starred twice/],
   ['/stars', [starOf('POI001', {briefingTime: '24:00'})], 400, /briefingTime/],
+  ['/stars', [starOf('POI00\0')], 400, /no neighborhood/],
+  [
+    '/stars',
+    [starOf('POI001', {createdAt: '2027-02-31T00:00:00Z'})],
+    400,
+    /createdAt: No such time/,
+  ],
   ['/stars', {}, 400, /The body/],
   ['/stars', '[{', 400, /JSON/],
   ['/stars', '['.repeat(30_000) + ']'.repeat(30_000), 400, /^0/],

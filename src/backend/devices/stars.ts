@@ -1,7 +1,8 @@
 import {asc, eq} from 'drizzle-orm';
 import type {Star} from '../../core/wire/device';
-import {takeTurn, type Db} from '../db/queries';
+import type {Db} from '../db/queries';
 import {devices, stars} from '../db/schema';
+import {writeFor} from './lifetime';
 
 const rowsOf = (db: Db, deviceId: string) =>
   db
@@ -28,15 +29,17 @@ export function replaceStars(
   list: Star[],
   now: number,
 ) {
-  return db.transaction(async transaction => {
-    await takeTurn(transaction, deviceId);
+  return writeFor(db, deviceId, now, async transaction => {
     const before = await transaction
       .delete(stars)
       .where(eq(stars.deviceId, deviceId))
       .returning();
     if (list.length === 0) return;
 
-    await transaction.insert(devices).values({deviceId}).onConflictDoNothing();
+    await transaction
+      .insert(devices)
+      .values({deviceId, heardAt: now})
+      .onConflictDoNothing();
     await transaction.insert(stars).values(
       list.map(({quietAlert, briefing, ...star}, position) => {
         const old = before.find(

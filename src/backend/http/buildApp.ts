@@ -1,4 +1,8 @@
-import Fastify, {type FastifyError} from 'fastify';
+import Fastify, {
+  type FastifyError,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import {crowdRoutes} from '../crowds/routes';
 import {deviceRoutes} from '../devices/routes';
 import {reasonOf} from '../errors';
@@ -9,7 +13,7 @@ import {reportRoutes} from '../reports/routes';
 import type {Services} from '../services';
 import {statusRoutes} from '../status/routes';
 import {MAX_BODY_BYTES} from '../../core/wire/operation';
-import {Refusal} from './refusal';
+import {Refusal, refuseUnreadable} from './refusal';
 import {createRouter} from './router';
 import {webApp} from './webApp';
 
@@ -34,25 +38,35 @@ function refusalOf(error: FastifyError | Refusal): Refusal | undefined {
 }
 
 export async function buildApp(services: Services, webRoot: string) {
-  const app = Fastify({
-    bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 30_000,
-    trustProxy: services.settings.TRUST_PROXY ?? false,
-    // A browser's spare connection would otherwise hold up a stop.
-    forceCloseConnections: true,
-  });
-
-  app.setErrorHandler((error: FastifyError | Refusal, request, reply) => {
+  function refuse(
+    error: FastifyError | Refusal,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ) {
     let refusal = refusalOf(error);
     if (!refusal) {
       const route = `${request.method} ${request.routeOptions.url}`;
       services.log(`${route} failed: ${reasonOf(error)}`);
       refusal = new Refusal(500, 'SERVER_FAULT', 'Try again in a moment.');
     }
-    const {statusCode, code, message} = refusal;
+    const {statusCode, code, message, retryAfterSeconds} = refusal;
+    if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
     reply.header('cache-control', 'private, no-store');
     return reply.code(statusCode).send({code, message});
+  }
+
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: services.settings.TRUST_PROXY ?? false,
+    // A browser's spare connection would otherwise hold up a stop.
+    forceCloseConnections: true,
+    // What fails before it reaches a route is refused in the same form.
+    frameworkErrors: refuse,
+    clientErrorHandler: refuseUnreadable,
   });
+
+  app.setErrorHandler(refuse);
 
   // Some clients name a content type on a DELETE that has no body.
   app.addHttpMethod('DELETE', {hasBody: false, overrideExisting: true});

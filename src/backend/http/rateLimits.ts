@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
-import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {MINUTE} from '../../core/seoulTime';
-import {Refusal} from './refusal';
+import {rateLimited} from './refusal';
 
 export const DEVICE_REQUESTS_A_MINUTE = 240;
 /** A mobile carrier puts thousands of phones behind one address. */
@@ -15,15 +15,10 @@ export async function createRateLimits(
 
   function limit(options: Parameters<typeof app.createRateLimit>[0]) {
     const count = app.createRateLimit(options);
-    return async (request: FastifyRequest, reply: FastifyReply) => {
+    return async (request: FastifyRequest) => {
       const usage = await count(request);
       if (usage.isAllowed || !usage.isExceeded) return;
-      reply.header('retry-after', usage.ttlInSeconds);
-      throw new Refusal(
-        429,
-        'RATE_LIMITED',
-        `Too many requests. Try again in ${usage.ttlInSeconds} seconds.`,
-      );
+      throw rateLimited('requests', usage.ttlInSeconds);
     };
   }
 

@@ -70,15 +70,17 @@ export async function createRouter(app: FastifyInstance) {
       operation: Op,
       handle: (
         deviceId: string,
-        input: Input<Op>,
+        input: Input<Op> & {address: string},
       ) => Promise<PartOf<Op, 'reply'>>,
     ) {
       app.route({
         method: operation.method,
         url: operation.path,
+        // A HEAD would collect alerts without carrying them.
+        exposeHeadRoute: false,
         onRequest: [keepPrivate, limitAddress, limitDevice],
         async handler(request, reply) {
-          const input = inputOf(operation, request);
+          const input = {...inputOf(operation, request), address: request.ip};
           const result = await handle(deviceIdOf(request), input);
           return reply.code(operation.status ?? 200).send(result);
         },

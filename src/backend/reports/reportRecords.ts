@@ -6,18 +6,20 @@ import {
 } from '../../core/reportRules';
 import {seoulIso} from '../../core/seoulTime';
 import type {NewReport, ReportCounts} from '../../core/wire/device';
-import {takeTurn, type Db} from '../db/queries';
+import type {Db} from '../db/queries';
 import {reports} from '../db/schema';
+import {writeFor} from '../devices/lifetime';
 
+/** `admit` is asked only of a report that is about to be stored, and throws to refuse it. */
 export function addReport(
   db: Db,
   deviceId: string,
   report: NewReport,
   now: number,
+  admit: () => void,
 ): Promise<'stored' | 'tooSoon' | 'tooOld'> {
   const createdAt = Math.min(Date.parse(report.createdAt), now);
-  return db.transaction(async transaction => {
-    await takeTurn(transaction, deviceId);
+  return writeFor(db, deviceId, now, async transaction => {
     const own = await transaction
       .select()
       .from(reports)
@@ -30,6 +32,7 @@ export function addReport(
       Math.abs(row.createdAt - createdAt) < REPORT_INTERVAL;
     if (own.some(isTooClose)) return 'tooSoon';
 
+    admit();
     await transaction.insert(reports).values({...report, deviceId, createdAt});
     return 'stored';
   });

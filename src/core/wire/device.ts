@@ -63,6 +63,8 @@ export const DeviceRecordSchema = v.object({
   deviceId: UuidSchema,
   ...DeviceSettingsSchema.entries,
   platform: v.nullable(DeviceSettingsSchema.entries.platform),
+  /** When the device last called, to within a day; null if only reports are held. */
+  heardAt: v.nullable(TimestampSchema),
   /** The latest quiet alert or early warning, by neighborhood. */
   lastAlertAt: v.record(v.string(), TimestampSchema),
   /** The latest briefing, by its time of day. */

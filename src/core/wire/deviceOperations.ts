@@ -10,6 +10,9 @@ import {
 import {AreaQuerySchema, NO_SUCH_AREA, type Operation} from './operation';
 
 const MAX_STARS = 300;
+const JUST_DELETED = {
+  410: 'DEVICE_DELETED: this id was deleted within the last hour.',
+};
 
 export const DEVICE_OPERATIONS = {
   reportCounts: {
@@ -29,7 +32,8 @@ export const DEVICE_OPERATIONS = {
     body: NewReportSchema,
     status: 201,
     refusals: {
-      429: 'REPORT_TOO_SOON: within 30 minutes of another report of the area. RATE_LIMITED: too many requests; see Retry-After.',
+      ...JUST_DELETED,
+      429: 'REPORT_TOO_SOON: within 30 minutes of another report of the area. RATE_LIMITED: too many requests, or reports of the area from this address; see Retry-After.',
     },
   },
   putStars: {
@@ -42,6 +46,7 @@ export const DEVICE_OPERATIONS = {
       v.maxLength(MAX_STARS, `Expected at most ${MAX_STARS} stars`),
     ),
     status: 204,
+    refusals: JUST_DELETED,
   },
   putDevice: {
     method: 'PUT',
@@ -56,6 +61,7 @@ export const DEVICE_OPERATIONS = {
       ),
     ),
     status: 204,
+    refusals: JUST_DELETED,
   },
   device: {
     method: 'GET',
@@ -75,7 +81,7 @@ export const DEVICE_OPERATIONS = {
   messages: {
     method: 'GET',
     path: '/messages',
-    summary: "The device's unexpired alerts, oldest first",
+    summary: "Collect the device's alerts that still hold, oldest first",
     access: 'device',
     reply: v.array(PushMessageSchema),
   },

@@ -7,14 +7,14 @@ export const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 export const UuidSchema = v.pipe(v.string(), v.uuid());
 export const LatLngSchema = v.object({lat: v.number(), lng: v.number()});
 
+// Date rolls 31 February over into March. Luxon is too slow for a forecast's thousands of rows.
+const isRealDate = (date: string) =>
+  new Date(date).getUTCDate() === Number(date.slice(8));
+
 export const DateSchema = v.pipe(
   v.string(),
   v.isoDate('Expected a date as YYYY-MM-DD'),
-  // Checked for each of a forecast's thousands of rows, where luxon is too slow.
-  v.check(
-    date => new Date(date).getUTCDate() === Number(date.slice(8)),
-    'No such date',
-  ),
+  v.check(isRealDate, 'No such date'),
 );
 
 export const ClockSchema = v.pipe(
@@ -25,5 +25,8 @@ export const ClockSchema = v.pipe(
 export const TimestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp('Expected an ISO 8601 time with an offset'),
-  v.check(time => !Number.isNaN(Date.parse(time)), 'No such time'),
+  v.check(
+    time => isRealDate(time.slice(0, 10)) && !Number.isNaN(Date.parse(time)),
+    'No such time',
+  ),
 );

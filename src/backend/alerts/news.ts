@@ -6,16 +6,23 @@ import {
   quietestHourLeft,
 } from '../../core/alertRules';
 import {currentReadings} from '../../core/freshness';
-import {hourOf, startOfSeoulDay} from '../../core/seoulTime';
+import {isWeekdayHoliday, weekAround} from '../../core/holidays';
+import {HOUR, startOfSeoulDay} from '../../core/seoulTime';
 import type {Language, PushMessage} from '../../core/wire/device';
 import type {Context} from '../context';
 import type {LiveCrowds} from '../crowds/liveCrowds';
 import type {TypicalValues} from '../history/typicalValues';
-import type {Occasion, Recipient} from './recipients';
+import type {Kind, Occasion, Recipient} from './recipients';
 import {wordingFor, type Wording} from './wording';
 
 type Text = Pick<PushMessage, 'title' | 'body' | 'neighborhoodId'>;
-export type WordedOccasion = Occasion & {textFor: (to: Recipient) => Text};
+type TextFor = (to: Pick<Recipient, 'language' | 'starred'>) => Text;
+type WordedOccasion = Occasion & {textFor: TextFor};
+
+export type News = {
+  occasions: Record<Kind, WordedOccasion[]>;
+  briefingFor: TextFor;
+};
 
 export type CityState = Pick<Context, 'areas' | 'settings'> & {
   crowds: LiveCrowds;
@@ -23,17 +30,22 @@ export type CityState = Pick<Context, 'areas' | 'settings'> & {
 };
 
 /** What there is to tell at this moment, whoever may want it. */
-export function occasionsAt(
+export function newsAt(
   {areas, settings, crowds, typical}: CityState,
   now: number,
-): Record<PushMessage['kind'], WordedOccasion[]> {
+): News {
   const readings = currentReadings(crowds.rows(), now);
+  const holidays = new Set(typical.holidays());
+  const withHolidays = weekAround(now, holidays);
+  const day = {
+    now,
+    source: settings.source,
+    isHoliday: isWeekdayHoliday(now, holidays),
+  };
+  const [english, korean] = [wordingFor('en', day), wordingFor('ko', day)];
   const inBoth = <Value>(
     say: (wording: Wording) => Value,
-  ): Record<Language, Value> => ({
-    en: say(wordingFor('en', settings.source, now)),
-    ko: say(wordingFor('ko', settings.source, now)),
-  });
+  ): Record<Language, Value> => ({en: say(english), ko: say(korean)});
 
   const quiet: WordedOccasion[] = [];
   const warning: WordedOccasion[] = [];
@@ -41,8 +53,8 @@ export function occasionsAt(
 
   for (const [id, area] of areas) {
     const reading = readings.get(id);
-    const week = typical.weekOf(id);
-    const quietest = quietestHourLeft(week, now);
+    const week = withHolidays(typical.weekOf(id));
+    const quietest = quietestHourLeft(week, now, area.gate);
     lines.set(
       id,
       inBoth(say => say.briefingLine(area, reading, quietest)),
@@ -51,11 +63,15 @@ export function occasionsAt(
 
     const about = (word: (say: Wording) => Omit<Text, 'neighborhoodId'>) => {
       const texts = inBoth(say => ({...word(say), neighborhoodId: id}));
-      return {subject: id, textFor: (to: Recipient) => texts[to.language]};
+      const textFor: TextFor = to => texts[to.language];
+      return {subject: id, textFor};
     };
 
     const calmedAt = crowds.calmedAt(id);
-    if (calmedAt !== null && isQuietAlertDue(reading, calmedAt, now)) {
+    if (
+      calmedAt !== null &&
+      isQuietAlertDue(reading, calmedAt, now, area.gate)
+    ) {
       // Measured from the change, so that one held back by the limit is not sent when it lapses.
       const limitFrom = calmedAt - QUIET_ALERT_INTERVAL;
       quiet.push({
@@ -65,33 +81,33 @@ export function occasionsAt(
       });
     }
 
-    const soon = earlyWarningFor(reading, week, now);
+    const soon = earlyWarningFor(reading, week, now, area.gate);
     if (soon) {
-      const today = startOfSeoulDay(now);
-      const hour = hourOf(soon.slot);
       warning.push({
-        ...about(say => say.warning(area, reading.level, soon.level, hour)),
-        at: today,
-        limitFrom: today,
+        ...about(say => say.warning(area, reading, soon)),
+        at: now - (now % HOUR),
+        limitFrom: startOfSeoulDay(now),
       });
     }
   }
 
-  const titles = inBoth(say => say.briefingTitle);
-  function briefingFor({language, starred}: Recipient): Text {
+  const frames = inBoth(say => say.briefingFrame);
+  const briefingFor: TextFor = ({language, starred}) => {
     const current = (starred ?? []).filter(id => lines.has(id));
+    const {title, footnote} = frames[language];
+    const list = current.map(id => lines.get(id)?.[language]).join('\n');
     return {
-      title: titles[language],
-      body: current.map(id => lines.get(id)?.[language]).join('\n'),
+      title,
+      body: list && footnote ? `${list}\n${footnote}` : list,
       neighborhoodId: current.length === 1 ? (current[0] ?? null) : null,
     };
-  }
+  };
   const briefing = briefingTimesDue(now).map(({clock, at}) => ({
     subject: clock,
     at,
-    limitFrom: at - 1,
+    limitFrom: at,
     textFor: briefingFor,
   }));
 
-  return {quiet, warning, briefing};
+  return {occasions: {quiet, warning, briefing}, briefingFor};
 }
