@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../contexts/ThemeContext';
+import {pauseTaps} from '../hooks/useTapPause';
 import {hideToast, useToasts, type Toast} from '../stores/toast';
 import {FLOATING_SHADOW, MARGIN, PAGE_WIDTH} from '../lib/theme';
 import {Text} from './Text';
@@ -61,6 +62,7 @@ function ToastBar({message, values, action}: Toast) {
       {action && (
         <Touchable
           onPress={() => {
+            pauseTaps();
             hideToast();
             action.onPress();
           }}>

@@ -23,12 +23,13 @@ export function createServices(serverUrl: string): Services {
   const api = createApiClient(serverUrl, clock.hear);
   const queryClient = createQueryClient();
   const push = createLocalPushChannel(api, notifier);
+  const replies = createReplies(api, queryClient);
   return {
     api,
     queryClient,
-    replies: createReplies(api, queryClient),
+    replies,
     push,
-    sync: createServerSync(api, push),
+    sync: createServerSync(api, push, replies, clock.now),
     clock: clock.now,
   };
 }

@@ -1,11 +1,11 @@
 import type {PushMessage} from '../../core/wire/device';
 import {withoutOverlap} from '../lib/withoutOverlap';
-import type {Notifier} from '../platform/notifier.types';
+import type {Notifier, PushPermission} from '../platform/notifier.types';
 import {deviceActions, useDevice} from '../stores/device';
 import {currentIntl} from '../stores/settings';
 import {useStars, wantsAlerts} from '../stores/stars';
 import {showToast} from '../stores/toast';
-import {defineMessages} from '../wording/defineMessages';
+import {defineMessages} from '../../core/wording/defineMessages';
 import {sharedMessages} from '../wording/sharedMessages';
 import type {ApiClient} from './apiClient';
 import {showPermissionSettings} from './permissionSettings';
@@ -23,7 +23,25 @@ const m = defineMessages({
 
 const channelName = () => currentIntl().formatMessage(sharedMessages.alerts);
 
-const LOCAL_PUSH_TOKEN = 'local';
+const tokenFor = (permission: PushPermission) =>
+  permission === 'granted' ? 'local' : null;
+
+const SWITCHES = {
+  quiet: 'quietAlert',
+  warning: 'earlyWarn',
+  briefing: 'briefing',
+} as const;
+
+/** The server may not have heard yet that a star was removed or an alert switched off. */
+function isWanted({kind, neighborhoodId}: PushMessage) {
+  return useStars
+    .getState()
+    .stars.some(
+      star =>
+        star[SWITCHES[kind]] &&
+        (kind === 'briefing' || star.neighborhoodId === neighborhoodId),
+    );
+}
 
 /** Push without a vendor: the app collects the device's outbox from our server. */
 export function createLocalPushChannel(
@@ -40,6 +58,7 @@ export function createLocalPushChannel(
     for (const message of outbox) {
       const {id, shownMessageIds} = useDevice.getState();
       if (id !== deviceId || shownMessageIds.includes(message.id)) continue;
+      if (!isWanted(message)) continue;
       const {title, body} = message;
       if (!(await notifier.show(message, channelName())))
         showToast(m.alert, {title, body});
@@ -49,10 +68,8 @@ export function createLocalPushChannel(
   }
 
   return {
-    register: async () =>
-      (await notifier.requestPermission(channelName())) === 'granted'
-        ? LOCAL_PUSH_TOKEN
-        : null,
+    register: () => notifier.requestPermission(channelName()).then(tokenFor),
+    token: () => notifier.permission().then(tokenFor),
     onMessage(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -3,6 +3,7 @@ import {deviceActions} from '../stores/device';
 import {reportActions} from '../stores/reports';
 import {settingsActions} from '../stores/settings';
 import {starActions} from '../stores/stars';
+import {syncTroubleActions} from '../stores/syncTrouble';
 import {clearToasts} from '../stores/toast';
 import {clearReplyCache} from './replyCache';
 import {CITY_WEEK, NEIGHBORHOODS, SNAPSHOTS, STATUS} from './resources';
@@ -16,6 +17,7 @@ export function wipeLocalData() {
   courseActions.clear();
   reportActions.clear();
   settingsActions.clear();
+  syncTroubleActions.clear();
   // An Undo that is still offered would bring data back.
   clearToasts();
 }

@@ -12,6 +12,8 @@ export const useDevice = createStoredState(
     id: v.fallback(UuidSchema, () => randomUUID()),
     /** Earlier ids whose deletion the server has not yet confirmed. */
     idsToDelete: listOf(UuidSchema),
+    /** The user has yet to hear that the server's copy is gone. */
+    deletionUntold: v.fallback(v.boolean(), false),
     shownMessageIds: listOf(v.string()),
   },
 );
@@ -30,12 +32,15 @@ export const deviceActions = {
     useDevice.setState(({id, idsToDelete}) => ({
       id: randomUUID(),
       idsToDelete: [...idsToDelete, id],
+      deletionUntold: false,
       shownMessageIds: [],
     })),
   confirmDeleted: (id: string) =>
     useDevice.note(({idsToDelete}) => ({
       idsToDelete: idsToDelete.filter(each => each !== id),
+      deletionUntold: true,
     })),
+  markDeletionTold: () => useDevice.note({deletionUntold: false}),
   markShown: (messageId: string) =>
     useDevice.note(({shownMessageIds}) => ({
       shownMessageIds: [...shownMessageIds, messageId].slice(-SHOWN_IDS_KEPT),

@@ -11,6 +11,10 @@ const ReportSchema = v.object({
   status: v.picklist(['queued', 'sent', 'rejected']),
   /** Rejected under the 30-minute rule. */
   tooSoon: v.optional(v.boolean()),
+  /** It arrived too late to count. */
+  tooOld: v.optional(v.boolean()),
+  /** It has left the queue, and the user has yet to hear how. */
+  untold: v.optional(v.boolean()),
 });
 export type Report = v.InferOutput<typeof ReportSchema>;
 
@@ -21,36 +25,52 @@ export const useReports = createStoredState(
   },
 );
 
-export const reportActions = {
-  /** The new report's id, or null under the 30-minute rule, which so holds offline too. */
-  queue(neighborhoodId: string, level: Level, now: number): string | null {
-    const isRecent = (report: Report) =>
-      report.status !== 'rejected' &&
-      Math.abs(now - Date.parse(report.createdAt)) < REPORT_INTERVAL;
-    const {reports} = useReports.getState();
-    if (
-      reports.some(
-        report => isRecent(report) && report.neighborhoodId === neighborhoodId,
-      )
-    )
-      return null;
+const limitsAt = (now: number, report: Report) =>
+  report.status !== 'rejected' &&
+  Math.abs(now - Date.parse(report.createdAt)) < REPORT_INTERVAL;
 
+/** The 30-minute rule, which so holds offline too. */
+export function mayReport(neighborhoodId: string, now: number): boolean {
+  return !useReports
+    .getState()
+    .reports.some(
+      report =>
+        report.neighborhoodId === neighborhoodId && limitsAt(now, report),
+    );
+}
+
+export function isQueued(id: string): boolean {
+  return useReports
+    .getState()
+    .reports.some(report => report.id === id && report.status === 'queued');
+}
+
+function amend(id: string, changes: Partial<Report>) {
+  useReports.note(({reports}) => ({
+    reports: reports.map(report =>
+      report.id === id ? {...report, ...changes} : report,
+    ),
+  }));
+}
+
+export const reportActions = {
+  /** Gives the new report's id. */
+  queue(neighborhoodId: string, level: Level, now: number): string {
     const id = randomUUID();
-    useReports.setState({
+    useReports.setState(({reports}) => ({
       reports: [
         ...reports.filter(
-          report => report.status === 'queued' || isRecent(report),
+          report => report.status === 'queued' || limitsAt(now, report),
         ),
         {id, neighborhoodId, level, createdAt: seoulIso(now), status: 'queued'},
       ],
-    });
+    }));
     return id;
   },
-  settle: (id: string, status: 'sent' | 'rejected', tooSoon = false) =>
-    useReports.note(({reports}) => ({
-      reports: reports.map(report =>
-        report.id === id ? {...report, status, tooSoon} : report,
-      ),
-    })),
+  settle: (
+    id: string,
+    outcome: Pick<Report, 'status' | 'tooSoon' | 'tooOld'>,
+  ) => amend(id, {...outcome, untold: true}),
+  markTold: (id: string) => amend(id, {untold: false}),
   clear: () => useReports.setState({reports: []}),
 };

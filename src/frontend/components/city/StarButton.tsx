@@ -1,8 +1,9 @@
 import {useIntl} from 'react-intl';
 import {useCity} from '../../contexts/CityContext';
+import {pauseTaps} from '../../hooks/useTapPause';
 import {starActions, useStars, type KeptStar} from '../../stores/stars';
 import {showToast} from '../../stores/toast';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {starName} from '../../wording/starWords';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
@@ -45,6 +46,8 @@ export function StarButton({
   function remove(removed: KeptStar) {
     const position = stars.indexOf(removed);
     if (!starActions.remove(areaId)) return;
+    // A second tap must neither star it afresh, without its alerts, nor land on Undo.
+    pauseTaps();
     showToast(
       m.removed,
       {name: starName(intl, removed, areasById.get(areaId))},

@@ -4,20 +4,25 @@ import {LEVELS} from '../../../core/levels';
 import {Heading, Text} from '../../components/Text';
 import {useReportCounts} from '../../hooks/api/reports';
 import {levelWord} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {failureText} from '../../wording/failureWords';
 import {sharedMessages} from '../../wording/sharedMessages';
 
 const m = defineMessages({
   title: {id: 'reports.title', defaultMessage: 'Reports in the last hour'},
-  none: {id: 'reports.none', defaultMessage: 'None yet'},
+  none: {
+    id: 'reports.none',
+    defaultMessage: 'None yet',
+    description: 'Nobody has reported this place in the last hour',
+  },
 });
 
 export function ReportCounts({areaId}: {areaId: string}) {
   const intl = useIntl();
-  const {data: counts, isError} = useReportCounts(areaId);
+  const {data: counts, error} = useReportCounts(areaId);
 
   function text() {
-    if (isError) return intl.formatMessage(sharedMessages.unreachable);
+    if (error) return failureText(intl, error);
     if (!counts) return intl.formatMessage(sharedMessages.loading);
     const reported = LEVELS.filter(level => counts[level] > 0).map(
       level => `${levelWord(intl, level)} ${intl.formatNumber(counts[level])}`,

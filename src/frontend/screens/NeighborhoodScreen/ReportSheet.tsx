@@ -13,8 +13,8 @@ import {useUserPosition} from '../../hooks/useUserPosition';
 import {useSendReport} from '../../hooks/useReporting';
 import type {Area} from '../../lib/area';
 import {levelWord} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
-import {nameOf} from '../../wording/placeNames';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {shortNameOf} from '../../wording/placeNames';
 import {sharedMessages} from '../../wording/sharedMessages';
 
 const m = defineMessages({
@@ -24,7 +24,12 @@ const m = defineMessages({
     defaultMessage:
       'Your phone can’t confirm that you’re within 1 km of {name}. Send “{level}” only if you’re there.',
   },
-  here: {id: 'report.here', defaultMessage: "I'm here"},
+  here: {
+    id: 'report.here',
+    defaultMessage: "I'm here",
+    description:
+      'The button that confirms that the user is at the place they report',
+  },
 });
 
 export function ReportSheet({
@@ -42,7 +47,7 @@ export function ReportSheet({
 
   function send(level: Level) {
     onClose();
-    void sendReport(area.id, level);
+    void sendReport(area, level);
   }
 
   function choose(level: Level) {
@@ -51,12 +56,15 @@ export function ReportSheet({
   }
 
   return (
-    <ModalSheet title={intl.formatMessage(m.title)} onClose={onClose}>
+    <ModalSheet
+      contentKey={unconfirmed}
+      title={intl.formatMessage(m.title)}
+      onClose={onClose}>
       {unconfirmed ? (
         <>
           <Text role="alert">
             {intl.formatMessage(m.confirm, {
-              name: nameOf(intl, area),
+              name: shortNameOf(intl, area),
               level: levelWord(intl, unconfirmed),
             })}
           </Text>

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Notice} from '../../components/Notice';
+import {DockedNotice} from '../../components/DockedNotice';
 import {useServices} from '../../contexts/ServicesContext';
+import {orTellUnsaved} from '../../stores/createStoredState';
 import {useDevice} from '../../stores/device';
-import {showToast} from '../../stores/toast';
-import {defineMessages} from '../../wording/defineMessages';
 import {sharedMessages} from '../../wording/sharedMessages';
 import {wipeLocalData} from '../../services/wipeLocalData';
 
@@ -18,7 +18,6 @@ const m = defineMessages({
     defaultMessage:
       'Your stars, courses, reports and settings will be erased from this device and from the server. This can’t be undone.',
   },
-  done: {id: 'deletion.done', defaultMessage: 'Your data has been deleted.'},
   pending: {
     id: 'deletion.pending',
     defaultMessage:
@@ -30,12 +29,10 @@ export function DeleteMyData() {
   const intl = useIntl();
   const {sync} = useServices();
   const [confirming, setConfirming] = useState(false);
-  const pending = useDevice(device => device.idsToDelete.length > 0);
 
-  async function deleteEverything() {
-    wipeLocalData();
-    await sync();
-    if (useDevice.getState().idsToDelete.length === 0) showToast(m.done);
+  function deleteEverything() {
+    orTellUnsaved(wipeLocalData);
+    void sync();
   }
 
   return (
@@ -45,7 +42,6 @@ export function DeleteMyData() {
         label={intl.formatMessage(m.button)}
         onPress={() => setConfirming(true)}
       />
-      {pending && <Notice text={intl.formatMessage(m.pending)} />}
       {confirming && (
         <ConfirmSheet
           title={intl.formatMessage(m.title)}
@@ -57,4 +53,10 @@ export function DeleteMyData() {
       )}
     </>
   );
+}
+
+export function PendingDeletion() {
+  const intl = useIntl();
+  const pending = useDevice(device => device.idsToDelete.length > 0);
+  return pending && <DockedNotice text={intl.formatMessage(m.pending)} />;
 }

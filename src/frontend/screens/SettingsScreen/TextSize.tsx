@@ -6,9 +6,10 @@ import {Adjustable} from '../../components/Adjustable';
 import {Heading, Text, TEXT_VARIANTS} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';
 import {settingsActions} from '../../stores/settings';
-import {verdictText} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
+import {verdictText} from '../../wording/verdictWords';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {MAX_TEXT_SCALE, TARGET} from '../../lib/theme';
+import {useSystemTextScale} from '../../platform/systemTextScale';
 import {touchAction} from '../../platform/touchAction';
 
 const m = defineMessages({
@@ -16,6 +17,13 @@ const m = defineMessages({
   preview: {
     id: 'settings.textPreview',
     defaultMessage: 'Preview at {percent}%',
+    description: 'Above a line of text in the size being chosen',
+  },
+  floor: {
+    id: 'settings.textFloor',
+    defaultMessage:
+      'Your device’s own text size is {percent}%. To go smaller, change it there.',
+    description: 'Why the slider stops short of 100%',
   },
 });
 
@@ -25,6 +33,8 @@ const STEP = 0.25;
 export function TextSize() {
   const intl = useIntl();
   const {colors, textScale} = useTheme();
+  const smallest = Math.min(useSystemTextScale(), MAX_TEXT_SCALE);
+  const isFixed = smallest === MAX_TEXT_SCALE;
   const [previewed, setPreviewed] = useState<number | null>(null);
   const scale = previewed ?? textScale;
   const percent = Math.round(scale * 100);
@@ -32,7 +42,10 @@ export function TextSize() {
   const title = intl.formatMessage(m.title);
 
   function apply(chosen: number) {
-    settingsActions.change({textScale: chosen});
+    // At the device's size, the app goes on following the device.
+    settingsActions.change({
+      textScale: chosen > smallest + STEP / 10 ? chosen : 1,
+    });
     setPreviewed(null);
   }
 
@@ -41,7 +54,7 @@ export function TextSize() {
       <Heading>{title}</Heading>
       <Adjustable
         label={title}
-        value={Math.round((scale - 1) / STEP)}
+        value={Math.floor((scale - 1) / STEP)}
         last={(MAX_TEXT_SCALE - 1) / STEP}
         pageStep={2}
         valueText={`${percent}%`}
@@ -50,6 +63,8 @@ export function TextSize() {
           <Slider
             minimumValue={1}
             maximumValue={MAX_TEXT_SCALE}
+            lowerLimit={isFixed ? undefined : smallest}
+            disabled={isFixed}
             step={STEP}
             value={textScale}
             tapToSeek
@@ -62,6 +77,11 @@ export function TextSize() {
           />
         </View>
       </Adjustable>
+      {smallest > 1 && (
+        <Text variant="detail" tone="muted" style={styles.floor}>
+          {intl.formatMessage(m.floor, {percent: Math.round(smallest * 100)})}
+        </Text>
+      )}
       <View style={[styles.preview, {backgroundColor: colors.sunken}]}>
         <Text variant="caption" tone="muted">
           {intl.formatMessage(m.preview, {percent})}
@@ -76,5 +96,6 @@ export function TextSize() {
 
 const styles = StyleSheet.create({
   slider: {height: TARGET, ...touchAction('none')},
+  floor: {marginBottom: 10},
   preview: {padding: 12, borderRadius: 14},
 });

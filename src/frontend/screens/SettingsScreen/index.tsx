@@ -11,25 +11,41 @@ import {
   useSettings,
 } from '../../stores/settings';
 import {usePushPermission} from '../../hooks/usePushPermission';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {tabMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
-import {DeleteMyData} from './DeleteMyData';
+import {DeleteMyData, PendingDeletion} from './DeleteMyData';
 import {TextSize} from './TextSize';
 
 const m = defineMessages({
   theme: {id: 'settings.theme', defaultMessage: 'Theme'},
   language: {id: 'settings.language', defaultMessage: 'Language'},
-  system: {id: 'settings.system', defaultMessage: 'System'},
-  light: {id: 'settings.light', defaultMessage: 'Light'},
-  dark: {id: 'settings.dark', defaultMessage: 'Dark'},
+  system: {
+    id: 'settings.system',
+    defaultMessage: 'System',
+    description: 'A choice of theme or language: follow the device’s',
+  },
+  light: {
+    id: 'settings.light',
+    defaultMessage: 'Light',
+    description: 'A theme',
+  },
+  dark: {id: 'settings.dark', defaultMessage: 'Dark', description: 'A theme'},
   notifications: {
     id: 'settings.notifications',
     defaultMessage: 'Notifications',
   },
-  granted: {id: 'settings.granted', defaultMessage: 'Allowed'},
+  granted: {
+    id: 'settings.granted',
+    defaultMessage: 'Allowed',
+    description: 'The state of the permission to notify',
+  },
   denied: {id: 'settings.denied', defaultMessage: 'Not allowed'},
-  undetermined: {id: 'settings.undetermined', defaultMessage: 'Not asked yet'},
+  undetermined: {
+    id: 'settings.undetermined',
+    defaultMessage: 'Not asked yet',
+    description: 'The app has not yet asked for permission to notify',
+  },
   credits: {id: 'settings.credits', defaultMessage: 'Data credits'},
   creditsText: {
     id: 'settings.creditsText',
@@ -89,6 +105,7 @@ export function SettingsScreen() {
         </View>
         <DeleteMyData />
       </ScrollView>
+      <PendingDeletion />
     </Page>
   );
 }

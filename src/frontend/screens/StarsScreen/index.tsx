@@ -1,17 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {FeedNotices} from '../../components/city/FeedNotices';
+import {List} from '../../components/List';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
 import {useStars, wantsAlerts} from '../../stores/stars';
 import {usePushPermission} from '../../hooks/usePushPermission';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
 import {StarRow} from './StarRow';
+import {SyncNotice} from './SyncNotice';
 
 const m = defineMessages({
   empty: {
@@ -35,10 +36,9 @@ export function StarsScreen() {
 
   return (
     <Page title={intl.formatMessage(tabMessages.Stars)}>
-      <FlashList
+      <List
         data={stars}
         keyExtractor={star => star.neighborhoodId}
-        maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item}) => <StarRow star={item} onAlertOn={ask} />}
         ListHeaderComponent={
           <>
@@ -61,6 +61,7 @@ export function StarsScreen() {
           />
         }
       />
+      <SyncNotice />
     </Page>
   );
 }
