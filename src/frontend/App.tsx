@@ -2,6 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {TapShield} from './components/TapShield';
 import {ToastHost} from './components/ToastHost';
 import {Surroundings} from './contexts/Surroundings';
+import {useDeletionOutcome} from './hooks/useDeletion';
 import {useReportOutcomes} from './hooks/useReporting';
 import {useServerSync} from './hooks/useServerSync';
 import {useStarNames} from './hooks/useStarNames';
@@ -27,6 +28,7 @@ export function App({services = appServices}: {services?: Services}) {
 function Upkeep() {
   useServerSync();
   useReportOutcomes();
+  useDeletionOutcome();
   useStarNames();
   useHomeScreenUpdates();
   return null;
