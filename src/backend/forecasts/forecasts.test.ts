@@ -1,11 +1,13 @@
 import {describe, expect, test} from 'vitest';
 import {REGIONS_BY_CODE} from '../../core/regions';
+import {DAY, MINUTE} from '../../core/seoulTime';
 import {FORECAST_PATH, PLACES_PATH} from '../providers/tourism';
 import {readTourismReply} from '../providers/tourismReply';
 import {ratesReply} from '../standIn/tourismProtocol';
 import {getJson, seoul} from '../testing/client';
 import {database, liveServer} from '../testing/perTest';
 import {hasSharedData, sharedRows, sharedText} from '../testing/sharedData';
+import {forecastJob} from './forecastJob';
 
 const now = seoul('2026-10-02 10:00');
 const HAEUNDAE = '26350';
@@ -134,6 +136,58 @@ test('a spent quota stops the round, and coordinates that come late cost no fore
   await update(live);
   expect(callsTo(city, FORECAST_PATH)).toBe(57);
   expect((await listOf(live))[0].rough).toBe(false);
+});
+
+test.each([FORECAST_PATH, PLACES_PATH])(
+  'while %s fails, it is tried again within a minute, then less often, inside the quota',
+  async path => {
+    const {city, live} = await liveServer({now, areaCount: 1});
+    const job = forecastJob(live.services.updateForecasts);
+    city.override(url =>
+      url.startsWith(path) ? {status: 500, body: 'Unexpected'} : undefined,
+    );
+    const waits = [];
+    for (let round = 0; round < 7; round++) {
+      expect(await job.run()).toBe(false);
+      waits.push(job.afterFailure / MINUTE);
+    }
+    expect(waits).toEqual([0.5, 1, 2, 4, 8, 15, 15]);
+    const roundsADay = waits.length + DAY / job.afterFailure;
+    expect((callsTo(city, path) / waits.length) * roundsADay).toBeLessThan(500);
+
+    city.override(() => undefined);
+    expect(await job.run()).toBe(true);
+    expect((await listOf(live))[0].rough).toBe(false);
+  },
+);
+
+test('regions that always fail keep no other from its turn', async () => {
+  const {city, live} = await liveServer({now, areaCount: 1});
+  const broken = [...REGIONS_BY_CODE.keys()].slice(3, 9);
+  city.override(url =>
+    broken.some(code => url.includes(`signguCd=${code}`))
+      ? {status: 500, body: 'Unexpected'}
+      : undefined,
+  );
+  for (let round = 0; round < 3; round++) await update(live);
+  const list = await listOf(live, '2026-10-03', '');
+  expect(new Set(list.map(site => site.regionCode)).size).toBe(57 - 6);
+});
+
+test('Yeosu is asked for under its new code when the old one is empty', async () => {
+  const {city, live} = await liveServer({now, areaCount: 1});
+  const rates = [{name: '오동도', date: '2026-10-03', rate: 90}];
+  const paging = {pageNo: '1', numOfRows: '10'};
+  city.override(url => {
+    if (url.includes('areaCd=46&signguCd=46130'))
+      return {body: ratesReply('46130', [], paging)};
+    if (url.includes('areaCd=12&signguCd=12130'))
+      return {body: ratesReply('12130', rates, paging)};
+  });
+  expect(await update(live)).toBe(true);
+  expect(await listOf(live, '2026-10-03', '46130')).toMatchObject([
+    {siteName: '오동도', regionCode: '46130', level: 'high', rough: false},
+  ]);
 });
 
 test.each(['a+b/c==', 'a%2Bb%2Fc%3D%3D'])(

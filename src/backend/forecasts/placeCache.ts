@@ -2,8 +2,9 @@ import {eq} from 'drizzle-orm';
 import {DAY} from '../../core/seoulTime';
 import type {Context} from '../context';
 import {regionPlaces} from '../db/schema';
-import {appliesToEveryCall, type Provider} from '../providers/request';
+import type {Provider} from '../providers/request';
 import {fetchPlaces, type TourPlace} from '../providers/tourism';
+import {createFaultTally} from './faultTally';
 
 const PLACES_LAST = 7 * DAY;
 
@@ -14,7 +15,7 @@ export async function openPlaceCache(
 ) {
   const {regionCode: code} = regionPlaces;
   const stored = await db.select({code}).from(regionPlaces);
-  const faults: unknown[] = [];
+  const faults = createFaultTally();
 
   async function placesOf(regionCode: string): Promise<TourPlace[]> {
     const [held] = await db
@@ -23,7 +24,7 @@ export async function openPlaceCache(
       .where(eq(code, regionCode));
     const known = held?.places ?? [];
     const isFresh = held && now() - held.fetchedAt < PLACES_LAST;
-    if (isFresh || faults.some(appliesToEveryCall)) return known;
+    if (isFresh || faults.givenUp()) return known;
     try {
       const fetched = await fetchPlaces(provider, regionCode, stopping);
       const places = fetched.length > 0 ? fetched : known;
@@ -32,16 +33,17 @@ export async function openPlaceCache(
         .insert(regionPlaces)
         .values(row)
         .onConflictDoUpdate({target: code, set: row});
+      faults.answered();
       return places;
     } catch (fault) {
       stopping.throwIfAborted();
-      faults.push(fault);
+      faults.failed(regionCode, fault);
       return known;
     }
   }
 
   return {
-    faults,
+    faults: faults.byRegion,
     placesOf,
     has: (regionCode: string) => stored.some(row => row.code === regionCode),
   };

@@ -11,8 +11,8 @@ const TIMEOUT_MS = 30_000;
 const MAX_PAGES = 100;
 const KOREA = {south: 33, north: 38.7, west: 124.5, east: 132};
 
-/** Where the places service files a region under another code than the forecast does. */
-const PLACE_CODES: Record<string, string> = {46130: '12130'};
+/** Regions that have been renumbered. The places service has followed; the forecast may. */
+export const NEW_CODES: Record<string, string> = {46130: '12130'};
 
 const NameSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
 const RateSchema = v.object({
@@ -58,7 +58,7 @@ async function fetchAllPages(
   throw new ProviderFault('refused', 'the list ended before its total');
 }
 
-export async function fetchRates(
+async function fetchRatesUnder(
   provider: Provider,
   regionCode: string,
   signal: AbortSignal,
@@ -81,12 +81,24 @@ export async function fetchRates(
   return rates;
 }
 
+export async function fetchRates(
+  provider: Provider,
+  regionCode: string,
+  signal: AbortSignal,
+): Promise<SiteRate[]> {
+  const rates = await fetchRatesUnder(provider, regionCode, signal);
+  const newCode = NEW_CODES[regionCode];
+  return rates.length === 0 && newCode
+    ? fetchRatesUnder(provider, newCode, signal)
+    : rates;
+}
+
 export async function fetchPlaces(
   provider: Provider,
   regionCode: string,
   signal: AbortSignal,
 ): Promise<TourPlace[]> {
-  const code = PLACE_CODES[regionCode] ?? regionCode;
+  const code = NEW_CODES[regionCode] ?? regionCode;
   const items = await fetchAllPages(
     provider,
     PLACES_PATH,

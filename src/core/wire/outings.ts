@@ -17,6 +17,9 @@ export const TouristForecastSchema = v.object({
 });
 export type TouristForecast = v.InferOutput<typeof TouristForecastSchema>;
 
+/** The forecast feed's `lastError` on a server that is not set up for forecasts. */
+export const NO_FORECAST_KEY = 'TOUR_API_KEY is not set.';
+
 export const MAX_QUERY_LENGTH = 100;
 
 /** Somewhere a course can stop. */
