@@ -12,6 +12,8 @@ export function driveMap(page, server) {
   const map = {
     area: id => page.getByTestId(`area-${id}`),
 
+    names: page.getByTestId('area-name'),
+
     levels: () =>
       shapes.evaluateAll(all =>
         Object.fromEntries(

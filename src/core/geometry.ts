@@ -18,6 +18,10 @@ export const SEOUL_BOUNDS: Bounds = {
   east: 127.27,
 };
 
+// Across one city a flat projection is off by under 0.2%.
+export const METRES_PER_LNG = 88_240;
+export const METRES_PER_LAT = 110_990;
+
 export function withinBounds({lat, lng}: LatLng, bounds: Bounds): boolean {
   const {south, north, west, east} = bounds;
   return lat >= south && lat <= north && lng >= west && lng <= east;

@@ -16,19 +16,6 @@ type Target = {
 
 const REACH_DP = 24;
 const DOT_REACH_DP = 8;
-const ZOOMED_OUT_METRES_PER_DP = 28;
-const SMALL_SHAPE_DP = 18;
-
-/** Zoomed out, or where its shape is too small to read, an area also has a dot. */
-export function hasDot(
-  {areaM2}: {areaM2: number},
-  metresPerDp: number,
-): boolean {
-  return (
-    metresPerDp > ZOOMED_OUT_METRES_PER_DP ||
-    Math.sqrt(areaM2) / metresPerDp < SMALL_SHAPE_DP
-  );
-}
 
 /** Smallest first. */
 export function areasContaining<T extends Target>(
@@ -56,6 +43,15 @@ export function nearestTo<T>(
   return nearest;
 }
 
+/** An area, then the others at its dot. */
+export function withAreasAtItsDot<T extends Target>(
+  areas: readonly T[],
+  area: T,
+): T[] {
+  const others = areasContaining(areas, area.centroid);
+  return [area, ...others.filter(other => other !== area)];
+}
+
 /** The area that a tap picks, then the others at that point. */
 export function areasAtTap<T extends Target>(
   areas: readonly T[],
@@ -63,25 +59,11 @@ export function areasAtTap<T extends Target>(
   metresPerDp: number,
 ): T[] {
   const containing = areasContaining(areas, point);
-  const [smallest] = containing;
   const nearest = nearestTo(point, areas, area => area.centroid);
-  if (!nearest) return [];
-  const {item: area, metres} = nearest;
-
-  if (!smallest) {
-    return metres <= REACH_DP * metresPerDp
-      ? [
-          area,
-          ...areasContaining(areas, area.centroid).filter(
-            other => other !== area,
-          ),
-        ]
-      : [];
-  }
-  // A small area's dot covers the larger shape beneath it, so it takes the tap.
-  const onSmallerDot =
-    area.areaM2 < smallest.areaM2 &&
-    hasDot(area, metresPerDp) &&
-    metres <= DOT_REACH_DP * metresPerDp;
-  return onSmallerDot ? [area, ...containing] : containing;
+  // A dot lies over every shape, so it takes the tap before them.
+  const reach = containing.length > 0 ? DOT_REACH_DP : REACH_DP;
+  if (!nearest || nearest.metres > reach * metresPerDp) return containing;
+  return [
+    ...new Set([...withAreasAtItsDot(areas, nearest.item), ...containing]),
+  ];
 }

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {areasContaining} from '../../core/hitTest';
+import {withAreasAtItsDot} from '../../core/hitTest';
 import {useCity} from '../contexts/CityContext';
 import type {Area} from '../lib/area';
 import {mapViewActions} from '../stores/mapView';
@@ -11,7 +11,7 @@ export function useSelectArea() {
     (area: Area) =>
       mapViewActions.select(
         area.id,
-        areasContaining(areas, area.centroid).map(({id}) => id),
+        withAreasAtItsDot(areas, area).map(({id}) => id),
       ),
     [areas],
   );

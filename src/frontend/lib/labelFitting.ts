@@ -1,14 +1,16 @@
 /** Centred on x and y. */
 export type LabelBox = {x: number; y: number; width: number; height: number};
 
-/** SVG text cannot be measured before it is drawn. Hangul is square; Latin and digits are narrower. */
+function emsOf(letter: string): number {
+  if (letter >= 'ᄀ') return 0.9;
+  if (/[MWmw]/.test(letter)) return 0.9;
+  if (/[A-HJ-Z&]/.test(letter)) return 0.7;
+  return /[Iijlftr .·’-]/.test(letter) ? 0.36 : 0.6;
+}
+
+/** Text cannot be measured before it is drawn. This errs on the wide side. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  const ems = [...text].reduce(
-    (sum, letter) =>
-      sum + (letter >= 'ᄀ' ? 0.92 : /[MWmw]/.test(letter) ? 0.88 : 0.6),
-    0,
-  );
-  return ems * fontSize;
+  return [...text].reduce((sum, letter) => sum + emsOf(letter), 0) * fontSize;
 }
 
 export function collides(
@@ -23,7 +25,7 @@ export function collides(
   );
 }
 
-/** Keeps each label that is clear of all those before it.  */
+/** Keeps each label that is clear of all those before it. */
 export function withoutCollisions<Label extends LabelBox>(
   byPriority: readonly Label[],
   gap: number,

@@ -55,6 +55,8 @@ test.each(Object.entries(PALETTES))(
       ['onInverse', 'inverse'],
       ['onNotice', 'notice'],
       ['mapLabel', 'mapLand'],
+      ['mapWaterLabel', 'mapWater'],
+      ['mapLand', 'mapSubway'],
     ];
     const weak = pairs.filter(pair => {
       const [darker, lighter] = pair

@@ -19,7 +19,9 @@ const light = {
   mapOutside: '#E5E8E6',
   mapLand: '#F8F8F4',
   mapWater: '#B9D9F3',
-  mapLabel: '#666F7B',
+  mapLabel: '#5C6570',
+  mapWaterLabel: '#24578A',
+  mapSubway: '#59657A',
 };
 
 export type Colors = typeof light;
@@ -44,6 +46,8 @@ const dark: Colors = {
   mapLand: '#262C36',
   mapWater: '#1E4463',
   mapLabel: '#96A0AE',
+  mapWaterLabel: '#9CC4E8',
+  mapSubway: '#B4BECC',
 };
 
 export const PALETTES = {light, dark};

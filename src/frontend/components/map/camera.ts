@@ -1,9 +1,11 @@
-import {CITY_HALL, type Bounds, type LatLng} from '../../../core/geometry';
+import {
+  CITY_HALL,
+  METRES_PER_LAT,
+  METRES_PER_LNG,
+  type Bounds,
+  type LatLng,
+} from '../../../core/geometry';
 import {clamp} from '../../lib/clamp';
-
-// Across one city a flat projection is off by under 0.2%.
-export const METRES_PER_LNG = 88_240;
-const METRES_PER_LAT = 110_990;
 
 export const CLOSEST_METRES_PER_DP = 1.5;
 export const FARTHEST_METRES_PER_DP = 220;
@@ -35,6 +37,7 @@ export function fromWorld({x, y}: WorldPoint): LatLng {
 }
 
 export function visiblePart({width, height, covered}: Viewport) {
+  'worklet';
   const visible = {
     width: width - covered.left,
     height: Math.max(1, height - covered.top - covered.bottom),

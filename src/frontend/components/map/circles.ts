@@ -1,6 +1,8 @@
 import type {LatLng} from '../../../core/geometry';
 import type {GridCell} from '../../../core/wire/crowds';
-import {PALETTES} from '../../lib/theme';
+import type {Area} from '../../lib/area';
+import {PALETTES, type Colors} from '../../lib/theme';
+import {DOT_RADII, dotScale} from './paints';
 
 /** Its radius is part distance on the ground and part size on the screen. */
 export type SceneCircle = {
@@ -14,6 +16,7 @@ export type SceneCircle = {
 };
 
 export const CLEAR = '#00000000';
+export const USER_HALO_DP = 16;
 export const CELL_EDGE = '#4F86E0';
 const CELL_SHADES = ['#DCE8FC', '#A9C5F5', '#6F9CEB', '#336FD6', '#12408F'];
 const CELL_RADIUS_METRES = {smallest: 30, largest: 118};
@@ -66,6 +69,41 @@ export function cellCircles(
   ];
 }
 
+export function ringRadius(metresPerDp: number): number {
+  return DOT_RADII.crowded * dotScale(metresPerDp) + 5;
+}
+
+/** A ring on a casing, so that it shows on a red area too. */
+export function unusualCircles(
+  {id, centroid}: Area,
+  metresPerDp: number,
+  colors: Colors,
+): SceneCircle[] {
+  const ring = {
+    center: centroid,
+    metres: 0,
+    dp: ringRadius(metresPerDp),
+    fill: CLEAR,
+  };
+  return [
+    {...ring, id: `casing-${id}`, edge: colors.mapLand, edgeWidth: 6},
+    {...ring, id: `unusual-${id}`, edge: colors.danger, edgeWidth: 2.5},
+  ];
+}
+
+/** Tells which of several dots a leader points at. */
+export function leaderEnd({id, centroid}: Area, colors: Colors): SceneCircle {
+  return {
+    id: `leader-${id}`,
+    center: centroid,
+    metres: 0,
+    dp: 1.5,
+    fill: colors.text,
+    edge: CLEAR,
+    edgeWidth: 0,
+  };
+}
+
 export function userCircles(center: LatLng): SceneCircle[] {
   const blue = PALETTES.light.accent;
   return [
@@ -73,7 +111,7 @@ export function userCircles(center: LatLng): SceneCircle[] {
       id: 'user-halo',
       center,
       metres: 0,
-      dp: 16,
+      dp: USER_HALO_DP,
       fill: `${blue}33`,
       edge: CLEAR,
       edgeWidth: 0,

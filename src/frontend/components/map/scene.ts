@@ -1,102 +1,141 @@
-import type {LatLng} from '../../../core/geometry';
-import type {Level} from '../../../core/levels';
+import {
+  METRES_PER_LAT,
+  METRES_PER_LNG,
+  type LatLng,
+  type Ring,
+} from '../../../core/geometry';
+import {areasContaining} from '../../../core/hitTest';
 import type {GridCell} from '../../../core/wire/crowds';
 import type {Area} from '../../lib/area';
-import {LEVEL_SWATCHES, PALETTES} from '../../lib/theme';
-import {cellCircles, userCircles, type SceneCircle} from './circles';
+import {PALETTES} from '../../lib/theme';
+import {
+  cellCircles,
+  leaderEnd,
+  unusualCircles,
+  userCircles,
+  type SceneCircle,
+} from './circles';
+import {onScreen, pointAt, type Frame} from './frame';
+import {labelAt, type MapLabel} from './labels/mapLabel';
+import type {Labelling} from './labels/labelling';
+import {layOutLabels} from './labels/layOutLabels';
+import {NO_PAINTS, type Paints} from './paints';
 
-export type AreaPaint = {
-  level: Level | 'none';
-  fill: string;
-  dotFill: string;
-  edge: string;
-  dotRadius: number;
-};
-export type SceneArea = {area: Area; paint: AreaPaint};
-
-/** All that either renderer draws, in the order of drawing. */
+/** All that either renderer draws, laid out for one frame. */
 export type Scene = {
-  areas: SceneArea[];
-  /** Everything outside this area is dimmed. */
-  spotlight: Area | null;
-  outlined: Area | null;
-  outlineColor: string;
+  frame: Frame;
+  /** Largest first. */
+  areas: readonly Area[];
+  paints: Paints;
+  dottedIds: ReadonlySet<string>;
+  /** Drawn over the other areas, and outlined. */
+  selected: Area | null;
+  /** Everything outside the selected area is dimmed. */
+  spotlit: boolean;
   circles: SceneCircle[];
+  labels: MapLabel[];
 };
 
 export type SceneState = {
-  areas: readonly Area[];
-  shown: (areaId: string) => {level: Level; stale?: boolean} | null | undefined;
+  frame: Frame;
   selected: Area | null;
   dark: boolean;
+  areas?: readonly Area[];
+  paints?: Paints;
+  ringedIds?: ReadonlySet<string>;
   user?: LatLng;
+  labelling?: Labelling;
   cells?: readonly GridCell[];
   selectedCellId?: string;
 };
 
 export const DIM_COLOR = 'rgba(0, 0, 0, 0.5)';
 
-export const DOT_RADII = {
-  none: 3.5,
-  quiet: 4,
-  normal: 5.25,
-  busy: 6.5,
-  crowded: 8,
-};
-const WHOLE_CITY_METRES_PER_DP = 85;
+const READABLE_SHAPE_DP = {across: 13, thick: 5};
 
-const paints = new Map<string, AreaPaint>();
-
-/** Equal paints are one object, which is how a renderer skips the areas that did not change. */
-function paintOf(level: Level | 'none', faded: boolean): AreaPaint {
-  const key = `${level} ${faded}`;
-  const {fill, edge} = LEVEL_SWATCHES[level];
-  const thin = faded || level === 'none';
-  const paint = paints.get(key) ?? {
-    level,
-    fill: fill + (thin ? '59' : 'D9'),
-    dotFill: fill + (thin ? '73' : 'FF'),
-    edge: edge + (faded ? '80' : 'FF'),
-    dotRadius: DOT_RADII[level],
-  };
-  paints.set(key, paint);
-  return paint;
-}
-
-/** Past the zoom at which a phone shows the whole city, dots shrink rather than merge. */
-export function dotRadiusMetres(
-  {dotRadius}: AreaPaint,
-  metresPerDp: number,
-): number {
+function isTooSmallToRead({areaM2, bounds}: Area, metresPerDp: number) {
+  const length = Math.hypot(
+    (bounds.east - bounds.west) * METRES_PER_LNG,
+    (bounds.north - bounds.south) * METRES_PER_LAT,
+  );
   return (
-    dotRadius *
-    Math.min(metresPerDp, Math.sqrt(WHOLE_CITY_METRES_PER_DP * metresPerDp))
+    Math.sqrt(areaM2) < READABLE_SHAPE_DP.across * metresPerDp ||
+    areaM2 / length < READABLE_SHAPE_DP.thick * metresPerDp
   );
 }
 
+export function isUnder(area: Area, selected: Area): boolean {
+  return areasContaining([selected], area.centroid).length > 0;
+}
+
+function isHidden(area: Area, selected: Area | null): boolean {
+  if (area === selected) return false;
+  return area.buried || (selected !== null && isUnder(area, selected));
+}
+
 export function buildScene({
-  areas,
-  shown,
+  frame,
   selected,
   dark,
+  areas = [],
+  paints = NO_PAINTS,
+  ringedIds = new Set(),
   user,
+  labelling,
   cells = [],
   selectedCellId,
 }: SceneState): Scene {
+  const ringed = areas.filter(area => ringedIds.has(area.id));
+  const dotted = areas.filter(
+    area =>
+      isTooSmallToRead(area, frame.metresPerDp) ||
+      isHidden(area, selected) ||
+      ringedIds.has(area.id),
+  );
+  const dottedIds = new Set(dotted.map(area => area.id));
+  const colors = dark ? PALETTES.dark : PALETTES.light;
+
+  const labels = labelling
+    ? layOutLabels({frame, areas, dottedIds, selected, user, ...labelling})
+    : [];
+
   return {
-    areas: areas.map(area => {
-      const value = shown(area.id);
-      return {
-        area,
-        paint: paintOf(value?.level ?? 'none', value?.stale ?? false),
-      };
-    }),
-    spotlight: dark ? selected : null,
-    outlined: selected,
-    outlineColor: (dark ? PALETTES.dark : PALETTES.light).text,
+    frame,
+    areas,
+    paints,
+    dottedIds,
+    selected,
+    spotlit: dark && selected !== null,
     circles: [
+      ...areas
+        .filter(({id}) =>
+          labels.some(label => label.leader && label.key === id),
+        )
+        .map(area => leaderEnd(area, colors)),
+      ...ringed.flatMap(area =>
+        unusualCircles(area, frame.metresPerDp, colors),
+      ),
       ...cellCircles(cells, selectedCellId, dark),
       ...(user ? userCircles(user) : []),
     ],
+    labels,
   };
+}
+
+/** The lines that join names to their places. */
+export function leaderLines({labels, frame}: Scene): Ring[] {
+  return labels.flatMap(({leader}) =>
+    leader
+      ? [
+          leader
+            .map(({x, y}) => pointAt(frame, x, y))
+            .map(({lng, lat}): Ring[number] => [lng, lat]),
+        ]
+      : [],
+  );
+}
+
+export function areaNamedAt({areas, labels, frame}: Scene, point: LatLng) {
+  const label = labelAt(labels, onScreen(point, frame));
+  return areas.find(area => area.id === label?.areaId);
 }

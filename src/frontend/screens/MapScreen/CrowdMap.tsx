@@ -1,43 +1,19 @@
-import {useCallback, useMemo} from 'react';
-import {CITY_HALL, type LatLng} from '../../../core/geometry';
-import {areasAtTap} from '../../../core/hitTest';
-import {
-  cameraShowing,
-  type Camera,
-  type Viewport,
-} from '../../components/map/camera';
-import {buildScene} from '../../components/map/scene';
+import {memo, useCallback, useEffect, useMemo, useRef} from 'react';
+import {useIntl} from 'react-intl';
+import type {LatLng} from '../../../core/geometry';
+import {areasAtTap, withAreasAtItsDot} from '../../../core/hitTest';
+import type {Viewport} from '../../components/map/camera';
+import {areaNamedAt, buildScene} from '../../components/map/scene';
 import {SceneMap} from '../../components/map/SceneMap';
-import {useCity, type City} from '../../contexts/CityContext';
+import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-
-import {shownLevelsAt} from '../../hooks/shownLevels';
-import {mapViewActions, useMapView, type Focus} from '../../stores/mapView';
 import type {Area} from '../../lib/area';
-
-/** Centred on City Hall, and wide enough for every area. */
-const WHOLE_CITY = {
-  south: CITY_HALL.lat - 0.15,
-  north: CITY_HALL.lat + 0.15,
-  west: CITY_HALL.lng - 0.19,
-  east: CITY_HALL.lng + 0.19,
-};
-const AROUND_USER_METRES_PER_DP = 36;
-
-function cameraFor(
-  focus: Focus,
-  viewport: Viewport,
-  areasById: City['areasById'],
-): Camera | null {
-  if (focus.kind === 'city')
-    return cameraShowing(WHOLE_CITY, viewport, {share: 1});
-  if (focus.kind === 'point')
-    return {center: focus.center, metresPerDp: AROUND_USER_METRES_PER_DP};
-  const area = areasById.get(focus.id);
-  return area
-    ? cameraShowing(area.bounds, viewport, {share: 0.7, closest: 6})
-    : null;
-}
+import {mapViewActions, useMapView} from '../../stores/mapView';
+import {useStars} from '../../stores/stars';
+import {MapControls} from './MapControls';
+import {useMapCamera} from './useMapCamera';
+import {useShownPaints} from './useShownPaints';
+import {useToolLayout} from './useToolLayout';
 
 type Props = {
   viewport: Viewport;
@@ -45,46 +21,82 @@ type Props = {
   user: LatLng | undefined;
 };
 
-export function CrowdMap({viewport, selected, user}: Props) {
-  const {areas, areasById, readings, weekOf} = useCity();
-  const {dark} = useTheme();
+export const CrowdMap = memo(function CrowdMap({
+  viewport,
+  selected,
+  user,
+}: Props) {
+  const intl = useIntl();
+  const {areas, unusualIds} = useCity();
+  const {dark, textScale} = useTheme();
+  const stars = useStars(state => state.stars);
+  const onNow = useMapView(view => view.slot === null);
+  const paints = useShownPaints();
+  const tools = useToolLayout(viewport, selected !== null);
+  const {frame, zoomBy, ...camera} = useMapCamera(tools.framed, selected);
 
-  const slot = useMapView(view => view.slot);
-  const focus = useMapView(view => view.focus);
+  const ringedIds = onNow || unusualIds.size === 0 ? unusualIds : undefined;
+  const controls = tools.boxes;
+  const scene = useMemo(() => {
+    const starredIds = new Set(stars.map(star => star.neighborhoodId));
+    return buildScene({
+      frame,
+      areas,
+      paints,
+      ringedIds,
+      selected,
+      dark,
+      user,
+      labelling: {intl, textScale, viewport, controls, unusualIds, starredIds},
+    });
+    // prettier-ignore
+  }, [
+    frame,
+    areas,
+    paints,
+    ringedIds,
+    selected,
+    dark,
+    user,
+    intl,
+    textScale,
+    viewport,
+    controls,
+    unusualIds,
+    stars,
+  ]);
 
-  const target = useMemo(
-    () => focus && cameraFor(focus, viewport, areasById),
-    [focus, viewport, areasById],
-  );
-  const scene = useMemo(
-    () =>
-      buildScene({
-        areas,
-        shown: shownLevelsAt({readings, weekOf}, slot),
-        selected,
-        dark,
-        user,
-      }),
-    [areas, slot, readings, weekOf, selected, dark, user],
-  );
-
-  const onTap = useCallback(
-    (point: LatLng, metresPerDp: number) => {
-      const ids = areasAtTap(areas, point, metresPerDp).map(area => area.id);
-      if (ids[0]) mapViewActions.select(ids[0], ids);
-      else mapViewActions.deselect();
-    },
-    [areas],
-  );
+  // Read at the tap, so that a new scene does not rebuild the gestures.
+  const shown = useRef(scene);
+  useEffect(() => void (shown.current = scene), [scene]);
+  const onTap = useCallback((point: LatLng, metresPerDp: number) => {
+    const {areas} = shown.current;
+    const named = areaNamedAt(shown.current, point);
+    const ids = (
+      named
+        ? withAreasAtItsDot(areas, named)
+        : areasAtTap(areas, point, metresPerDp)
+    ).map(area => area.id);
+    if (ids[0]) mapViewActions.select(ids[0], ids);
+    else mapViewActions.deselect();
+  }, []);
 
   return (
-    <SceneMap
-      scene={scene}
-      viewport={viewport}
-      target={target}
-      onTap={onTap}
-      onUserMove={mapViewActions.releaseFocus}
-      onSettle={mapViewActions.settleAt}
-    />
+    <>
+      <SceneMap
+        scene={scene}
+        viewport={tools.aboveLegend}
+        onTap={onTap}
+        onUserMove={mapViewActions.releaseFocus}
+        {...camera}
+      />
+      {areas.length > 0 && (
+        <MapControls
+          layout={tools}
+          metresPerDp={frame.metresPerDp}
+          onZoom={zoomBy}
+        />
+      )}
+    </>
   );
-}
+});

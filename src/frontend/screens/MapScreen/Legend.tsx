@@ -1,12 +1,14 @@
+import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {LEVELS} from '../../../core/levels';
 import {HatchedRect} from '../../components/HatchedRect';
-import {DOT_RADII} from '../../components/map/scene';
+import {DOT_RADII} from '../../components/map/paints';
 import {Text} from '../../components/Text';
 import {useCity} from '../../contexts/CityContext';
-import {shownLevelsAt} from '../../hooks/shownLevels';
+import {useTheme} from '../../contexts/ThemeContext';
+import {rowSlotOf, shownLevelsAt} from '../../hooks/shownLevels';
 import {useMapView} from '../../stores/mapView';
 import {levelWord, usualText} from '../../wording/crowdWords';
 import {defineMessages} from '../../wording/defineMessages';
@@ -16,16 +18,27 @@ const m = defineMessages({
   approximate: {
     id: 'map.approximate',
     defaultMessage: 'Outlines are approximate',
+    description: 'In the legend, while each area is drawn as an oval',
+  },
+  unusual: {
+    id: 'map.unusual',
+    defaultMessage: 'Unusual crowd',
+    description:
+      'In the legend, beside the ring that marks a crowd far above the usual',
   },
 });
 
-export function Legend() {
+export const Legend = memo(function Legend() {
   const intl = useIntl();
-  const {areas, readings, weekOf, approximateOutlines} = useCity();
-  const missing = useMapView(({slot}) => {
-    const shown = shownLevelsAt({readings, weekOf}, slot);
-    if (areas.every(({id}) => shown(id))) return null;
-    return slot === null ? 'live' : 'typical';
+  const {colors} = useTheme();
+  const city = useCity();
+  const {areas, approximateOutlines} = city;
+  const onNow = useMapView(view => view.slot === null);
+  const {status} = onNow ? city.readingsLoad : city.weekLoad;
+  // What has not been loaded is not known to be missing.
+  const missing = useMapView(view => {
+    const shown = shownLevelsAt(city, rowSlotOf(view, city));
+    return status === 'loaded' && !areas.every(({id}) => shown(id));
   });
 
   return (
@@ -50,15 +63,19 @@ export function Legend() {
           </View>
         );
       })}
+      {onNow && city.unusualIds.size > 0 && (
+        <View style={styles.item}>
+          <View style={[styles.ring, {borderColor: colors.danger}]} />
+          <Text variant="caption">{intl.formatMessage(m.unusual)}</Text>
+        </View>
+      )}
       {missing && (
         <View style={styles.item}>
           <Svg width={12} height={12} aria-hidden>
             <HatchedRect x={0} y={0} width={12} height={12} />
           </Svg>
           <Text variant="caption">
-            {missing === 'live'
-              ? levelWord(intl, undefined)
-              : usualText(intl, undefined)}
+            {onNow ? levelWord(intl, undefined) : usualText(intl, undefined)}
           </Text>
         </View>
       )}
@@ -69,7 +86,7 @@ export function Legend() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   items: {
@@ -80,5 +97,6 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   item: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  ring: {width: 16, height: 16, borderRadius: 8, borderWidth: 2.5},
   dot: {borderRadius: 9, borderWidth: 1},
 });

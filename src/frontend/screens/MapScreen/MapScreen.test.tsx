@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import {BackHandler, Platform} from 'react-native';
 import {State} from 'react-native-gesture-handler';
@@ -13,6 +12,7 @@ import {settingsActions} from '../../stores/settings';
 import {drawLog} from '../../testing/drawLog';
 import {
   freshPhone,
+  hapticsFelt,
   hidden,
   launchApp,
   press,
@@ -34,7 +34,7 @@ test('on the Google map no polygon remounts or changes order', async () => {
   settingsActions.change({theme: 'dark'});
   await launchApp({googleKey: true});
   const order = () =>
-    screen.getAllByTestId(/^(area|dot)-/).map(shape => shape.props.testID);
+    screen.getAllByTestId(/^(area|dot)-POI/).map(shape => shape.props.testID);
   const before = order();
   expect(before).toHaveLength(2 * AREAS.length);
   drawLog.mounted.length = 0;
@@ -57,7 +57,7 @@ test('on the Google map no polygon remounts or changes order', async () => {
   }
   expect(drawLog.mounted).toEqual([]);
   expect(hatched).toEqual(expect.arrayContaining([true, false]));
-  for (const polygon of screen.getAllByTestId(/^area-/)) {
+  for (const polygon of screen.getAllByTestId(/^area-POI/)) {
     expect(polygon.props).toMatchObject({
       tappable: false,
       holes: [],
@@ -102,7 +102,7 @@ test('a screen reader steps the slider, and hears the day, time and level', asyn
   stepSlider('decrement');
   stepSlider('decrement');
   expect(spoken()).toBe('Now, quiet');
-  expect(Haptics.selectionAsync).toHaveBeenCalledTimes(2);
+  expect(hapticsFelt()).toBe(2);
 });
 
 test('a drag gives one haptic a step, however many moves it has', async () => {
@@ -118,7 +118,7 @@ test('a drag gives one haptic a step, however many moves it has', async () => {
   );
   await settle();
   expect(spoken()).toMatch(/^Saturday 18:00/);
-  expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+  expect(hapticsFelt()).toBe(1);
 });
 
 (Platform.OS === 'android' ? test : test.skip)(

@@ -8,10 +8,12 @@ const m = defineMessages({
   unavailable: {
     id: 'map.positionUnavailable',
     defaultMessage: 'Can’t find your position right now.',
+    description: 'A toast, when the phone gives no location',
   },
   outside: {
     id: 'map.outsideSeoul',
     defaultMessage: 'You’re outside Seoul. Weekend shows places near you.',
+    description: 'A toast. Weekend is the name of a tab.',
   },
 });
 

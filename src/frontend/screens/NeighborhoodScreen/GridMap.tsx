@@ -6,6 +6,7 @@ import {nearestTo} from '../../../core/hitTest';
 import type {GridCell} from '../../../core/wire/crowds';
 import {Adjustable} from '../../components/Adjustable';
 import {cameraShowing} from '../../components/map/camera';
+import {frameFor} from '../../components/map/frame';
 import {buildScene} from '../../components/map/scene';
 import {SceneMap} from '../../components/map/SceneMap';
 import {Text} from '../../components/Text';
@@ -17,16 +18,22 @@ const m = defineMessages({
   label: {
     id: 'grid.cells',
     defaultMessage: 'Grid cells, from the most residents to the fewest',
+    description: 'Names the population grid for a screen reader',
   },
   hint: {id: 'grid.hint', defaultMessage: 'Tap a circle to see its figure.'},
   residents: {
     id: 'grid.residents',
     defaultMessage: '{count, plural, one {# resident} other {# residents}}',
   },
-  masked: {id: 'grid.masked', defaultMessage: '3 residents or fewer'},
+  masked: {
+    id: 'grid.masked',
+    defaultMessage: '3 residents or fewer',
+    description: 'The city hides counts this small',
+  },
   rank: {
     id: 'grid.rank',
     defaultMessage: 'No. {rank} of {total} cells in this neighborhood',
+    description: 'A grid cell’s rank by its residents',
   },
 });
 
@@ -63,18 +70,14 @@ export function GridMap({
         lat + margin,
       ]),
     );
-    return cameraShowing(
-      boundsOf({type: 'Polygon', coordinates: [corners]}),
-      viewport,
-      {share: 0.95},
-    );
+    const bounds = boundsOf({type: 'Polygon', coordinates: [corners]});
+    return frameFor(cameraShowing(bounds, viewport, {share: 0.95}), viewport);
   }, [cells, viewport]);
 
   const ranked = [...cells].sort((a, b) => b.residents - a.residents);
   const selected = ranked.find(cell => cell.id === selectedId);
   const scene = buildScene({
-    areas: [],
-    shown: () => null,
+    frame: target,
     selected: area,
     dark,
     cells,

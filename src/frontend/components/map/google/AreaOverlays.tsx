@@ -1,21 +1,22 @@
 import {memo, useMemo} from 'react';
-import {Circle, Polygon, Polyline} from 'react-native-maps';
-import {hasDot} from '../../../../core/hitTest';
+import {Polygon, Polyline} from 'react-native-maps';
 import type {Area} from '../../../lib/area';
 import {LEVEL_SWATCHES} from '../../../lib/theme';
 import {CLEAR} from '../circles';
 import {hatchLines} from '../hatching';
-import {dotRadiusMetres, type SceneArea} from '../scene';
+import {dotRadiusMetres, type Paints} from '../paints';
+import {useIsHatched, usePaint} from '../usePaint';
 import {toCoordinate, toCoordinates, toPolygons} from './coordinates';
+import {DpCircle} from './DpCircle';
 
-// Polygons and dots are never remounted or reordered, and no zIndex ever changes:
+// Polygons and dots are never reordered, and no zIndex ever changes:
 // Android ignores a polygon's zIndex, and on iOS a change makes it vanish.
-export const LAYERS = {hatching: 1, dots: 2, marks: 3};
+export const LAYERS = {selected: 1, lines: 2, dots: 3, marks: 4};
 
-export const AreaPolygons = memo(function AreaPolygons({
-  area,
-  paint,
-}: SceneArea) {
+type Props = {area: Area; paints: Paints};
+
+export const AreaPolygons = memo(function AreaPolygons({area, paints}: Props) {
+  const paint = usePaint(paints, area.id);
   const polygons = useMemo(() => toPolygons(area.polygon), [area]);
   return polygons.map((polygon, part) => (
     <Polygon
@@ -32,12 +33,13 @@ export const AreaPolygons = memo(function AreaPolygons({
 
 export const AreaDot = memo(function AreaDot({
   area,
-  paint,
+  paints,
+  shown,
   metresPerDp,
-}: SceneArea & {metresPerDp: number}) {
-  const shown = hasDot(area, metresPerDp);
+}: Props & {shown: boolean; metresPerDp: number}) {
+  const paint = usePaint(paints, area.id);
   return (
-    <Circle
+    <DpCircle
       center={toCoordinate(area.centroid)}
       radius={dotRadiusMetres(paint, metresPerDp)}
       fillColor={shown ? paint.dotFill : CLEAR}
@@ -49,14 +51,15 @@ export const AreaDot = memo(function AreaDot({
   );
 });
 
-export const AreaHatching = memo(function AreaHatching({area}: {area: Area}) {
+export const AreaHatching = memo(function AreaHatching({area, paints}: Props) {
+  if (!useIsHatched(paints, area.id)) return null;
   return hatchLines(area.polygon).map((line, index) => (
     <Polyline
       key={index}
       coordinates={toCoordinates(line)}
       strokeColor={LEVEL_SWATCHES.none.edge}
       strokeWidth={1}
-      zIndex={LAYERS.hatching}
+      zIndex={LAYERS.lines}
       tappable={false}
       testID={`hatching-${area.id}`}
     />

@@ -1,15 +1,14 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {PROVIDER_GOOGLE} from 'react-native-maps';
 import {useReducedMotion} from 'react-native-reanimated';
-import {CITY_HALL} from '../../../../core/geometry';
 import {useTheme} from '../../../contexts/ThemeContext';
-import {FARTHEST_METRES_PER_DP} from '../camera';
-import type {MapRendererProps} from '../MapRenderer';
-import {AreaDot, AreaHatching, AreaPolygons} from './AreaOverlays';
+import {logFailureOf} from '../../../platform/failureLog';
+import {cameraOf, frameFor, type Frame} from '../frame';
+import {GLIDE_MS, type MapRendererProps} from '../MapRenderer';
 import {metresPerDpAt, toGoogleCamera, toLatLng} from './coordinates';
 import {mapStyleFor} from './mapStyle';
-import {Circles, Dimming, Outline} from './MarkOverlays';
+import {Overlays} from './Overlays';
 
 export function GoogleMap({
   scene,
@@ -17,30 +16,41 @@ export function GoogleMap({
   target,
   onTap,
   onUserMove,
+  onReframe,
   onSettle,
 }: MapRendererProps) {
   const {colors, dark} = useTheme();
   const reducedMotion = useReducedMotion();
   const map = useRef<MapView>(null);
-  const [ready, setReady] = useState(false);
-  const [firstCamera] = useState(
-    target ?? {center: CITY_HALL, metresPerDp: FARTHEST_METRES_PER_DP},
-  );
-  const [metresPerDp, setMetresPerDp] = useState(firstCamera.metresPerDp);
+  // Android gets ready again each time it comes back into sight, and then
+  // restores every overlay as it was first mounted. So they are mounted afresh.
+  const [timesReady, setTimesReady] = useState(0);
+  const ready = timesReady > 0;
+  const [firstCamera] = useState(() => cameraOf(scene.frame, viewport));
   const mapStyle = useMemo(() => mapStyleFor(colors), [colors]);
   const movable = onUserMove !== undefined;
 
+  const moveTo = useEffectEvent((frame: Frame) => {
+    const camera = toGoogleCamera(cameraOf(frame, viewport));
+    if (reducedMotion) map.current?.setCamera(camera);
+    else map.current?.animateCamera(camera, {duration: GLIDE_MS});
+  });
   useEffect(() => {
-    if (!ready || !target) return;
-    if (reducedMotion) map.current?.setCamera(toGoogleCamera(target));
-    else map.current?.animateCamera(toGoogleCamera(target), {duration: 380});
-  }, [ready, target, reducedMotion]);
+    if (timesReady > 0 && target) moveTo(target);
+  }, [timesReady, target]);
 
   async function settle() {
     const camera = await map.current?.getCamera();
     if (camera?.zoom === undefined) return;
-    setMetresPerDp(metresPerDpAt(camera.zoom));
-    onSettle?.(toLatLng(camera.center));
+    const frame = frameFor(
+      {
+        center: toLatLng(camera.center),
+        metresPerDp: metresPerDpAt(camera.zoom),
+      },
+      viewport,
+    );
+    onReframe?.(frame);
+    onSettle?.(frame);
   }
 
   return (
@@ -58,41 +68,18 @@ export function GoogleMap({
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onMapReady={() => setReady(true)}
+      moveOnMarkerPress={false}
+      onMapReady={() => setTimesReady(times => times + 1)}
       onPress={({nativeEvent}) =>
-        onTap(toLatLng(nativeEvent.coordinate), metresPerDp)
+        onTap(toLatLng(nativeEvent.coordinate), scene.frame.metresPerDp)
       }
       onRegionChangeStart={(_region, {isGesture}) =>
         isGesture && onUserMove?.()
       }
-      onRegionChangeComplete={() => void settle().catch(() => {})}>
-      {ready && (
-        <>
-          {scene.areas.map(each => (
-            <AreaPolygons key={each.area.id} {...each} />
-          ))}
-          {scene.areas.map(each => (
-            <AreaDot key={each.area.id} {...each} metresPerDp={metresPerDp} />
-          ))}
-          {scene.areas.map(
-            ({area, paint}) =>
-              paint.level === 'none' && (
-                <AreaHatching key={area.id} area={area} />
-              ),
-          )}
-          {scene.spotlight && (
-            <Dimming key={`dim ${scene.spotlight.id}`} area={scene.spotlight} />
-          )}
-          {scene.outlined && (
-            <Outline
-              key={scene.outlined.id}
-              area={scene.outlined}
-              color={scene.outlineColor}
-            />
-          )}
-          <Circles circles={scene.circles} metresPerDp={metresPerDp} />
-        </>
-      )}
+      onRegionChangeComplete={() =>
+        void settle().catch(logFailureOf('Reading the map’s camera'))
+      }>
+      {ready && <Overlays key={timesReady} scene={scene} onTap={onTap} />}
     </MapView>
   );
 }

@@ -1,10 +1,14 @@
-import {memo} from 'react';
-import {Circle, Polygon} from 'react-native-maps';
+import {memo, useMemo} from 'react';
+import {Polygon} from 'react-native-maps';
+import {useTheme} from '../../../contexts/ThemeContext';
 import type {Area} from '../../../lib/area';
 import {CLEAR, type SceneCircle} from '../circles';
+import {NO_PAINTS, type Paints} from '../paints';
 import {DIM_COLOR} from '../scene';
+import {usePaint} from '../usePaint';
 import {LAYERS} from './AreaOverlays';
 import {toCoordinate, toCoordinates, toPolygons} from './coordinates';
+import {DpCircle} from './DpCircle';
 
 // prettier-ignore
 const ALL_KOREA = toCoordinates([[120, 30], [135, 30], [135, 45], [120, 45], [120, 30]]);
@@ -35,24 +39,32 @@ export const Dimming = memo(function Dimming({area}: {area: Area}) {
   ));
 });
 
-export const Outline = memo(function Outline({
+/** A copy of the selected area on bare ground, added last so that nothing covers it. */
+export const Raised = memo(function Raised({
   area,
-  color,
+  paints,
 }: {
   area: Area;
-  color: string;
+  paints: Paints;
 }) {
-  return toPolygons(area.polygon).map((polygon, part) => (
-    <Polygon
-      key={part}
-      {...polygon}
-      fillColor={CLEAR}
-      strokeColor={color}
-      strokeWidth={2.5}
-      zIndex={LAYERS.marks}
-      tappable={false}
-    />
-  ));
+  const {colors} = useTheme();
+  const {fill} = usePaint(paints, area.id);
+  const polygons = useMemo(() => toPolygons(area.polygon), [area]);
+  const coats = paints === NO_PAINTS ? [CLEAR] : [colors.mapLand, fill];
+  return coats.flatMap((color, coat) =>
+    polygons.map((polygon, part) => (
+      <Polygon
+        key={`${coat} ${part}`}
+        {...polygon}
+        fillColor={color}
+        strokeColor={colors.text}
+        strokeWidth={2.5}
+        zIndex={LAYERS.selected + coat / 2}
+        tappable={false}
+        testID="selected-area"
+      />
+    )),
+  );
 });
 
 export function Circles({
@@ -64,7 +76,7 @@ export function Circles({
 }) {
   return circles.map(
     ({id, center, metres, dp, fill, edge, edgeWidth}, order) => (
-      <Circle
+      <DpCircle
         key={id}
         center={toCoordinate(center)}
         radius={metres + dp * metresPerDp}

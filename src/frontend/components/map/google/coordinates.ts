@@ -1,10 +1,11 @@
 import {
+  METRES_PER_LNG,
   partsOf,
   type LatLng,
   type Ring,
   type Shape,
 } from '../../../../core/geometry';
-import {METRES_PER_LNG, type Camera} from '../camera';
+import type {Camera} from '../camera';
 
 /** At zoom 0 Google draws the world 256 dp wide. */
 const METRES_PER_DP_AT_ZOOM_0 = (360 * METRES_PER_LNG) / 256;

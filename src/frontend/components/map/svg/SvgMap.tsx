@@ -1,95 +1,76 @@
-import {createContext, memo, use} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Svg, {G} from 'react-native-svg';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useTheme} from '../../../contexts/ThemeContext';
-import type {MapControls, MapRendererProps} from '../MapRenderer';
-import type {Scene} from '../scene';
-import {AreaDots, AreaShapes} from './AreaLayers';
-import {BaseLayer} from './BaseLayer';
-import {Circles, Dimming, Outline} from './MarkLayers';
-import {AreaNames, DistrictNames} from './NameLayers';
-import {useFrame} from './useFrame';
+import type {Frame} from '../frame';
+import type {MapRendererProps} from '../MapRenderer';
+import {Names} from './Names';
+import {OVERDRAW} from './overdraw';
+import {OWN_LAYER} from './ownLayer';
+import {Picture} from './Picture';
+import {useLiveFrame} from './useLiveFrame';
 import {useMapGestures} from './useMapGestures';
 
-const SceneContext = createContext<Scene | null>(null);
+const GROUND: Frame = {left: 0, top: 0, metresPerDp: 20};
 
-/** The scene goes round the canvas, so that a new one leaves the gestures, base and names alone. */
-export function SvgMap({scene, ...controls}: MapRendererProps) {
-  return (
-    <SceneContext value={scene}>
-      <Canvas {...controls} dimmed={scene.spotlight !== null} />
-    </SceneContext>
-  );
+/** Moves what was drawn for one frame to where it belongs in another. */
+function transformBetween(from: Frame, to: Frame) {
+  'worklet';
+  return {
+    transform: [
+      {translateX: (from.left - to.left) / to.metresPerDp},
+      {translateY: (from.top - to.top) / to.metresPerDp},
+      {scale: from.metresPerDp / to.metresPerDp},
+    ],
+  };
 }
 
-const Canvas = memo(function Canvas({
-  dimmed,
-  ...controls
-}: MapControls & {dimmed: boolean}) {
+/**
+ * React lays the picture on the ground, and the UI thread moves the ground. Neither
+ * transform depends on the other, so a new picture never jumps, whenever it arrives.
+ */
+export function SvgMap(props: MapRendererProps) {
+  const {scene, viewport, onUserMove} = props;
   const {colors} = useTheme();
-  const [frame, frameControl] = useFrame(controls);
-  const {gesture, surface} = useMapGestures(frameControl, controls);
+  const control = useLiveFrame(props);
+  const {gesture, surface} = useMapGestures(control, props);
+  const {live} = control;
+  const moved = useAnimatedStyle(
+    () => transformBetween(GROUND, live.get()),
+    [live],
+  );
 
-  const {left, top, metresPerDp} = frame;
-  const world = `scale(${1 / metresPerDp}) translate(${-left} ${-top})`;
-  const size = {
-    width: controls.viewport.width,
-    height: controls.viewport.height,
-  };
-  const movable = controls.onUserMove !== undefined;
-
-  // Separate drawings, so that recolouring the areas does not lay out the names again.
   return (
-    <GestureDetector gesture={gesture} touchAction={movable ? 'none' : 'pan-y'}>
+    <GestureDetector
+      gesture={gesture}
+      touchAction={onUserMove ? 'none' : 'pan-y'}>
       <View
         ref={surface}
         collapsable={false}
         aria-hidden
         style={[styles.surface, {backgroundColor: colors.mapOutside}]}>
-        <Svg {...size} style={styles.layer}>
-          <G transform={world}>
-            <BaseLayer />
-          </G>
-          <DistrictNames frame={frame} {...size} />
-        </Svg>
-        <Svg {...size} style={styles.layer}>
-          <G transform={world}>
-            <SceneLayers metresPerDp={metresPerDp} />
-          </G>
-        </Svg>
-        {movable && (
-          <Svg {...size} style={styles.layer}>
-            <AreaNames dimmed={dimmed} frame={frame} {...size} />
-          </Svg>
-        )}
+        <Animated.View testID="map-ground" style={[styles.layer, moved]}>
+          <View style={[styles.layer, transformBetween(scene.frame, GROUND)]}>
+            <Picture
+              scene={scene}
+              width={viewport.width}
+              height={viewport.height}
+              overdraw={onUserMove ? OVERDRAW : 0}
+            />
+            <Names scene={scene} live={live} />
+          </View>
+        </Animated.View>
       </View>
     </GestureDetector>
   );
-});
-
-const SceneLayers = memo(function SceneLayers({
-  metresPerDp,
-}: {
-  metresPerDp: number;
-}) {
-  const scene = use(SceneContext);
-  return (
-    scene && (
-      <>
-        <AreaShapes areas={scene.areas} />
-        <AreaDots areas={scene.areas} metresPerDp={metresPerDp} />
-        {scene.spotlight && <Dimming area={scene.spotlight} />}
-        {scene.outlined && (
-          <Outline area={scene.outlined} color={scene.outlineColor} />
-        )}
-        <Circles circles={scene.circles} metresPerDp={metresPerDp} />
-      </>
-    )
-  );
-});
+}
 
 const styles = StyleSheet.create({
   surface: {...StyleSheet.absoluteFill, overflow: 'hidden', userSelect: 'none'},
-  layer: {position: 'absolute'},
+  layer: {
+    ...StyleSheet.absoluteFill,
+    ...OWN_LAYER,
+    pointerEvents: 'none',
+    transformOrigin: 'top left',
+  },
 });

@@ -1,1 +1,1 @@
-export {Circle, Path} from 'react-native-svg';
+export {Circle, G, Path} from 'react-native-svg';

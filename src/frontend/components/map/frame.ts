@@ -1,5 +1,5 @@
-import type {LatLng} from '../../../../core/geometry';
-import {clamp} from '../../../lib/clamp';
+import type {LatLng} from '../../../core/geometry';
+import {clamp} from '../../lib/clamp';
 import {
   CLOSEST_METRES_PER_DP,
   FARTHEST_METRES_PER_DP,
@@ -8,7 +8,7 @@ import {
   visiblePart,
   type Camera,
   type Viewport,
-} from '../camera';
+} from './camera';
 
 /** The world point at the map's top left corner, and its scale. */
 export type Frame = {left: number; top: number; metresPerDp: number};
@@ -36,7 +36,21 @@ export function pointAt(
   return fromWorld({x: left + x * metresPerDp, y: top + y * metresPerDp});
 }
 
+export function onScreen(point: LatLng, {left, top, metresPerDp}: Frame) {
+  const {x, y} = toWorld(point);
+  return {x: (x - left) / metresPerDp, y: (y - top) / metresPerDp};
+}
+
+export function cameraOf(frame: Frame, viewport: Viewport): Camera {
+  const {middleX, middleY} = visiblePart(viewport);
+  return {
+    center: pointAt(frame, middleX, middleY),
+    metresPerDp: frame.metresPerDp,
+  };
+}
+
 export function panned(frame: Frame, dx: number, dy: number): Frame {
+  'worklet';
   return {
     ...frame,
     left: frame.left - dx * frame.metresPerDp,
@@ -51,6 +65,7 @@ export function zoomed(
   x: number,
   y: number,
 ): Frame {
+  'worklet';
   const metresPerDp = clamp(
     before / factor,
     CLOSEST_METRES_PER_DP,
@@ -68,6 +83,7 @@ export function keptNearCity(
   {left, top, metresPerDp}: Frame,
   viewport: Viewport,
 ): Frame {
+  'worklet';
   const {middleX, middleY} = visiblePart(viewport);
   const limited = (edge: number, middle: number) =>
     clamp(
@@ -83,8 +99,9 @@ export function keptNearCity(
   };
 }
 
-export function between(from: Frame, to: Frame, progress: number): Frame {
-  const mix = (key: keyof Frame) =>
-    from[key] * (1 - progress) + to[key] * progress;
-  return {left: mix('left'), top: mix('top'), metresPerDp: mix('metresPerDp')};
+export function sameFrame(a: Frame, b: Frame): boolean {
+  'worklet';
+  return (
+    a.left === b.left && a.top === b.top && a.metresPerDp === b.metresPerDp
+  );
 }

@@ -1,0 +1,85 @@
+import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {CITY_HALL} from '../../../core/geometry';
+import {
+  cameraShowing,
+  CLOSEST_METRES_PER_DP,
+  FARTHEST_METRES_PER_DP,
+  type Camera,
+  type Viewport,
+} from '../../components/map/camera';
+import {cameraOf, frameFor, type Frame} from '../../components/map/frame';
+import {useCity} from '../../contexts/CityContext';
+import type {Area} from '../../lib/area';
+import {clamp} from '../../lib/clamp';
+import {mapViewActions, useMapView, type Focus} from '../../stores/mapView';
+
+/** Centred on City Hall, and wide enough for every area. */
+const WHOLE_CITY = {
+  south: CITY_HALL.lat - 0.15,
+  north: CITY_HALL.lat + 0.15,
+  west: CITY_HALL.lng - 0.19,
+  east: CITY_HALL.lng + 0.19,
+};
+const AROUND_USER_METRES_PER_DP = 36;
+
+function cameraFor(
+  focus: Focus,
+  viewport: Viewport,
+  areasById: ReadonlyMap<string, Area>,
+): Camera {
+  if (focus.kind === 'point')
+    return {center: focus.center, metresPerDp: AROUND_USER_METRES_PER_DP};
+  const area = focus.kind === 'area' && areasById.get(focus.id);
+  return area
+    ? cameraShowing(area.bounds, viewport, {share: 0.7, closest: 6})
+    : cameraShowing(WHOLE_CITY, viewport, {share: 1});
+}
+
+/** Where the map should look, and the frame that it last asked to have drawn. */
+export function useMapCamera(viewport: Viewport, selected: Area | null) {
+  const {areasById} = useCity();
+  const focus = useMapView(view => view.focus);
+  /** With no focus: where the map last rested, or is on its way to. */
+  const [free, setFree] = useState<{camera: Camera; followed: boolean}>();
+
+  const followed = free?.followed ? free.camera : undefined;
+  const target = useMemo(() => {
+    const camera = focus ? cameraFor(focus, viewport, areasById) : followed;
+    return camera ? frameFor(camera, viewport) : null;
+  }, [focus, followed, viewport, areasById]);
+  const [frame, onReframe] = useState(
+    () =>
+      target ??
+      frameFor(cameraFor({kind: 'city'}, viewport, areasById), viewport),
+  );
+
+  const onSettle = useCallback(
+    (rested: Frame) => {
+      const camera = cameraOf(rested, viewport);
+      setFree({camera, followed: false});
+      mapViewActions.settleAt(camera.center);
+    },
+    [viewport],
+  );
+
+  const keepInSight = useEffectEvent(() => {
+    if (focus) return;
+    if (selected) mapViewActions.look({kind: 'area', id: selected.id});
+    else if (free) setFree({...free, followed: true});
+  });
+  // The phone has been turned, or the window resized.
+  useEffect(() => keepInSight(), [viewport.width]);
+
+  function zoomBy(factor: number) {
+    const from = cameraOf(target ?? frame, viewport);
+    const metresPerDp = clamp(
+      from.metresPerDp / factor,
+      CLOSEST_METRES_PER_DP,
+      FARTHEST_METRES_PER_DP,
+    );
+    mapViewActions.releaseFocus();
+    setFree({camera: {...from, metresPerDp}, followed: true});
+  }
+
+  return {frame, target, zoomBy, onReframe, onSettle};
+}
