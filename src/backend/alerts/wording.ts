@@ -1,5 +1,5 @@
 import {createIntl} from '@formatjs/intl';
-import korean from '../../../messages/ko.json';
+import korean from '../../../messages/ko.json' with {type: 'json'};
 import type {Reading} from '../../core/freshness';
 import {mayBeClosed} from '../../core/gates';
 import {isCalm, type Level} from '../../core/levels';
