@@ -9,6 +9,7 @@ import {useServices} from '../contexts/ServicesContext';
 import {logFailureOf} from '../platform/failureLog';
 import {SNAPSHOTS} from '../services/resources';
 import {useStars} from '../stores/stars';
+import {useStatus} from './api/crowds';
 
 const SYNC_INTERVAL = 60_000;
 
@@ -17,6 +18,7 @@ export function useServerSync() {
   const {sync, push} = useServices();
   const queryClient = useQueryClient();
   const {locale} = useIntl();
+  const databaseId = useStatus().data?.database.id;
 
   useEffect(() => {
     const exchange = () => {
@@ -40,6 +42,6 @@ export function useServerSync() {
       clearInterval(timer);
       subscriptions.forEach(unsubscribe => unsubscribe());
     };
-    // The server words its alerts in the device's language.
-  }, [sync, push, queryClient, locale]);
+    // The server words its alerts in the device's language, and a new database knows no device.
+  }, [sync, push, queryClient, locale, databaseId]);
 }

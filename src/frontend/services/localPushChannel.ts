@@ -1,6 +1,7 @@
 import type {PushMessage} from '../../core/wire/device';
 import {withoutOverlap} from '../lib/withoutOverlap';
-import type {Notifier, PushPermission} from '../platform/notifier.types';
+import type {Notifier} from '../platform/notifier.types';
+import type {Permission} from '../platform/permission';
 import {deviceActions, useDevice} from '../stores/device';
 import {currentIntl} from '../stores/settings';
 import {useStars, wantsAlerts} from '../stores/stars';
@@ -23,7 +24,7 @@ const m = defineMessages({
 
 const channelName = () => currentIntl().formatMessage(sharedMessages.alerts);
 
-const tokenFor = (permission: PushPermission) =>
+const tokenFor = (permission: Permission) =>
   permission === 'granted' ? 'local' : null;
 
 const SWITCHES = {

@@ -60,7 +60,10 @@ export const reportActions = {
     useReports.setState(({reports}) => ({
       reports: [
         ...reports.filter(
-          report => report.status === 'queued' || limitsAt(now, report),
+          report =>
+            report.status === 'queued' ||
+            report.untold ||
+            limitsAt(now, report),
         ),
         {id, neighborhoodId, level, createdAt: seoulIso(now), status: 'queued'},
       ],

@@ -1,3 +1,4 @@
+import * as Linking from 'expo-linking';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -14,6 +15,8 @@ import {usePushPermission} from '../../hooks/usePushPermission';
 import {defineMessages} from '../../../core/wording/defineMessages';
 import {tabMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
+import {logFailureOf} from '../../platform/failureLog';
+import {PRIVACY_LINK} from '../../platform/links';
 import {DeleteMyData, PendingDeletion} from './DeleteMyData';
 import {TextSize} from './TextSize';
 
@@ -46,6 +49,7 @@ const m = defineMessages({
     defaultMessage: 'Not asked yet',
     description: 'The app has not yet asked for permission to notify',
   },
+  privacy: {id: 'settings.privacy', defaultMessage: 'Privacy policy'},
   credits: {id: 'settings.credits', defaultMessage: 'Data credits'},
   creditsText: {
     id: 'settings.creditsText',
@@ -103,7 +107,19 @@ export function SettingsScreen() {
             {intl.formatMessage(m.creditsText)}
           </Text>
         </View>
-        <DeleteMyData />
+        <View style={styles.ownData}>
+          <Button
+            kind="secondary"
+            role="link"
+            label={intl.formatMessage(m.privacy)}
+            onPress={() =>
+              Linking.openURL(PRIVACY_LINK).catch(
+                logFailureOf('Opening the privacy policy'),
+              )
+            }
+          />
+          <DeleteMyData />
+        </View>
       </ScrollView>
       <PendingDeletion />
     </Page>
@@ -125,4 +141,5 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   credits: {gap: 4},
+  ownData: {gap: 10},
 });
