@@ -118,32 +118,9 @@ jest.mock('@bacons/apple-targets', () => ({
   },
 }));
 
-jest.mock('react-native-maps', () => {
-  const {View} = require('react-native');
-  const {useImperativeHandle} = require('react');
-  const {logged} = require('./drawLog');
-  const animateCamera = jest.fn();
-  function MapView({ref, ...props}) {
-    useImperativeHandle(ref, () => ({animateCamera}));
-    return <View testID="google-map" {...props} />;
-  }
-  return {
-    __esModule: true,
-    default: MapView,
-    animateCamera,
-    Polygon: logged(View),
-    Circle: logged(View),
-    Polyline: View,
-  };
-});
+jest.mock(
+  'react-native-maps',
+  () => require('./drawLogGoogle').googleMapsStandIn,
+);
 
-jest.mock('react-native-svg', () => {
-  const svg = jest.requireActual('react-native-svg');
-  const {logged} = require('./drawLog');
-  return {
-    ...svg,
-    __esModule: true,
-    Path: logged(svg.Path),
-    Circle: logged(svg.Circle),
-  };
-});
+jest.mock('react-native-svg', () => require('./drawLogSvg').svgStandIn);
