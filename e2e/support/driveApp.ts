@@ -85,7 +85,7 @@ export async function driveApp(page, server) {
     async pick(name) {
       await page
         .getByRole('button', {
-          name: /^(Search neighborhoods|장소 검색|동네 검색)$/,
+          name: /^(Search neighborhoods|장소 검색)$/,
         })
         .click();
       await page.getByRole('textbox').fill(name);

@@ -4,7 +4,7 @@ import {currentReadings} from './freshness';
 import {isCalm, LEVELS, scoreOf} from './levels';
 import {HOUR, MINUTE, seoulIso, slotAfter, slotAt, slotOf} from './seoulTime';
 import {EMPTY_WEEK} from './typical';
-import {verdictFor} from './verdict';
+import {isUnusual, verdictFor} from './verdict';
 
 const NOW = Date.parse('2027-01-08T15:30+09:00');
 
@@ -57,6 +57,34 @@ test('a busy area is never a good time, and its quieter hour is the first calm o
         expect(verdict.kind).not.toBe('good');
         expect(verdict.slot).toBe(
           firstCalm < 0 ? undefined : slotAt(now + (firstCalm + 1) * HOUR),
+        );
+      },
+    ),
+  );
+});
+
+test('a crowd two levels above its own hour is promised no hour when the next is usually calm', () => {
+  const levels = fc.constantFrom(...LEVELS);
+  const now = Date.parse('2027-01-08T19:05+09:00');
+  fc.assert(
+    fc.property(
+      levels,
+      fc.option(levels),
+      levels,
+      fc.option(levels),
+      fc.boolean(),
+      (level, at18, at19, at20, stale) => {
+        const week = [...EMPTY_WEEK];
+        [at18, at19, at20].forEach(
+          (usual, index) =>
+            (week[slotOf(5, 18 + index)] = usual && {level: usual}),
+        );
+        const reading = {level, stale, observedAt: now - 30 * MINUTE};
+        const unusual =
+          !stale && at18 !== null && scoreOf(level) >= scoreOf(at18) + 2;
+        expect(isUnusual(reading, week)).toBe(unusual);
+        expect(verdictFor(reading, week, now).kind === 'unusual').toBe(
+          unusual && isCalm(at20),
         );
       },
     ),

@@ -10,8 +10,6 @@ import {momentText, weekdayName} from './timeWords';
 
 export {levelWord, sourceText} from '../../core/wording/levelWords';
 
-export {verdictText} from './verdictWords';
-
 const trends = defineMessages({
   rising: {
     id: 'crowd.rising',

@@ -106,7 +106,7 @@ function AtNow({area, maxScale}: Props) {
   );
 }
 
-/** Leads with the chosen day; what is true now comes second. */
+/** Leads with the chosen day; what is true now comes second, unless it would be out of sight. */
 function AtHour({area, hour, maxScale}: Props & {hour: ShownHour}) {
   const intl = useIntl();
   const {weekOf, weekLoad} = useCity();
@@ -115,9 +115,19 @@ function AtHour({area, hour, maxScale}: Props & {hour: ShownHour}) {
   const {status} = weekLoad;
   const loaded = status === 'loaded';
   const typical = weekOf(area.id)[hour.rowSlot];
+  const tight = maxScale !== undefined;
+  const verdict = (
+    <VerdictPanel
+      area={area}
+      rank="aside"
+      maxScale={maxScale}
+      onPress={useOpenDetails(area)}
+    />
+  );
 
   return (
     <>
+      {tight && verdict}
       <Text variant="label" maxScale={maxScale} testID="day-sentence">
         {loaded
           ? sentence
@@ -127,12 +137,7 @@ function AtHour({area, hour, maxScale}: Props & {hour: ShownHour}) {
                 : sharedMessages.loading,
             )}
       </Text>
-      <VerdictPanel
-        area={area}
-        rank="aside"
-        maxScale={maxScale}
-        onPress={useOpenDetails(area)}
-      />
+      {!tight && verdict}
       {loaded && (
         <LevelLabel
           level={typical?.level}

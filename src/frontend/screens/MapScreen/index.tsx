@@ -15,7 +15,6 @@ import {CrowdMap} from './CrowdMap';
 import {FirstLoad} from './FirstLoad';
 import {MapBanners} from './MapBanners';
 import {MapHeader} from './MapHeader';
-import {MapTools} from './MapTools';
 import {NeighborhoodCard} from './NeighborhoodCard';
 import {sheetLayout} from './sheetLayout';
 import {SuggestionStrip} from './SuggestionStrip';
@@ -58,15 +57,15 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
     cardOpen: selected !== null,
   });
   const {columnWidth} = layout;
-  const legendHeight = selected ? 0 : 28;
+
   const viewport = useMemo(
     () => ({
       ...map,
       covered: columnWidth
         ? {top: header.height, bottom: 0, left: columnWidth}
-        : {top: header.height, bottom: sheets.height + legendHeight, left: 0},
+        : {top: header.height, bottom: sheets.height, left: 0},
     }),
-    [map, header.height, sheets.height, legendHeight, columnWidth],
+    [map, header.height, sheets.height, columnWidth],
   );
 
   return (
@@ -90,30 +89,25 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
         </View>
         {areas.length === 0 && <FirstLoad />}
         {areas.length > 0 && (
-          <View style={styles.passThrough}>
-            {(!selected || columnWidth > 0) && (
-              <MapTools legendFolded={layout.cramped} />
+          <View
+            onLayout={measureSheets}
+            style={[
+              styles.sheets,
+              columnWidth > 0 && [styles.column, {width: columnWidth}],
+            ]}>
+            {layout.strip && (
+              <SuggestionStrip
+                form={layout.strip}
+                maxHeight={layout.stripMaxHeight}
+              />
             )}
-            <View
-              onLayout={measureSheets}
-              style={[
-                styles.sheets,
-                columnWidth > 0 && [styles.column, {width: columnWidth}],
-              ]}>
-              {layout.strip && (
-                <SuggestionStrip
-                  form={layout.strip}
-                  maxHeight={layout.stripMaxHeight}
-                />
-              )}
-              {selected && (
-                <NeighborhoodCard
-                  area={selected}
-                  maxHeight={layout.cardMaxHeight}
-                  maxScale={layout.verdictMaxScale}
-                />
-              )}
-            </View>
+            {selected && (
+              <NeighborhoodCard
+                area={selected}
+                maxHeight={layout.cardMaxHeight}
+                maxScale={layout.verdictMaxScale}
+              />
+            )}
           </View>
         )}
       </View>
@@ -132,5 +126,5 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     pointerEvents: 'box-none',
   },
-  column: {position: 'absolute', bottom: 0},
+  column: {position: 'absolute', bottom: 0, left: 0},
 });

@@ -5,8 +5,9 @@ const NARROWEST_COLUMN = 280;
 const MAP_SHARE_OF_WINDOW = 0.4;
 const LEAST_MAP_IN_SIGHT = 24;
 const GAPS = 12;
-/** At normal text size: a card with all its rows, and one with its name and verdict. */
-const WHOLE_CARD = 250;
+/** At normal text size: a card with all its rows, one whose lines wrap too, and one with its name and verdict. */
+const WHOLE_CARD = 245;
+const WRAPPED_CARD = 290;
 const CARD_HEAD = 104;
 /** A card on a short screen keeps its verdict in sight by growing it no further. */
 const VERDICT_SCALE_WHEN_SHORT = 1.3;
@@ -17,7 +18,7 @@ export type StripForm = 'list' | 'row' | 'slim';
 const STRIP_HEIGHTS: Record<StripForm, (textScale: number) => number> = {
   list: textScale => 200 * textScale,
   row: textScale => 34 + 52 * textScale,
-  slim: textScale => 22 + 36 * Math.min(textScale, SLIM_STRIP_SCALE),
+  slim: textScale => 24 + 36 * Math.min(textScale, SLIM_STRIP_SCALE),
 };
 export const SLIM_STRIP_SCALE = 1.25;
 
@@ -58,8 +59,9 @@ export function sheetLayout({
   const heightOf = (form: StripForm | null) =>
     form ? STRIP_HEIGHTS[form](textScale) : 0;
 
+  const wholeCard = WHOLE_CARD * textScale;
+
   function stripForm(): StripForm | null {
-    const wholeCard = WHOLE_CARD * textScale;
     if (columnWidth && room - heightOf('list') >= wholeCard) return 'list';
     if (!cardOpen) return room >= 2 * heightOf('row') ? 'row' : 'slim';
     if (preferred - heightOf('row') >= wholeCard) return 'row';
@@ -68,11 +70,11 @@ export function sheetLayout({
   }
 
   const strip = stripForm();
+  const share = preferred - heightOf(strip);
   const cardMaxHeight = Math.floor(
-    Math.max(
-      preferred - heightOf(strip),
-      Math.min(WHOLE_CARD * textScale, room - heightOf(strip)),
-    ),
+    share >= wholeCard
+      ? share
+      : Math.min(WRAPPED_CARD * textScale, room - heightOf(strip)),
   );
   return {
     columnWidth,
