@@ -1,7 +1,7 @@
 #!/usr/bin/env node
-import {existsSync} from 'node:fs';
 import {Command, Option} from 'commander';
 import {version} from '../../package.json';
+import {loadEnvFile} from './envFile';
 import {OperatorError, reasonOf} from './errors';
 import {exportCommand, importCommand} from './history/commands';
 import {DATE_ORDERS, type DateOrder} from './history/timeCell';
@@ -31,10 +31,10 @@ const SOURCE_NAMES = {
   sample: 'sample data',
 };
 
-const STOP_WITHIN_MS = 10_000;
+const STOP_WITHIN_MS = 15_000;
 
 function loadSettings() {
-  if (existsSync('.env')) process.loadEnvFile();
+  loadEnvFile();
   return readSettings(process.env);
 }
 
@@ -57,6 +57,8 @@ async function serve() {
   setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
   await server.close();
   console.log('Stopped.');
+  // Connections to a database that has hung never finish closing.
+  process.exit(0);
 }
 
 const program = new Command('seoul-congestion-map')

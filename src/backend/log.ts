@@ -13,3 +13,5 @@ export function createRedactor(keys: (string | undefined)[]): Redact {
       secrets.reduce((rest, secret) => rest.replaceAll(secret, '[key]'), text),
     );
 }
+
+export const spelled = (count: number) => count.toLocaleString('en-US');

@@ -2,9 +2,9 @@ import {createOutboxChannel} from './alerts/outbox';
 import type {PushChannel} from './alerts/pushChannel';
 import {loadAreas} from './areas/loadAreas';
 import type {Context} from './context';
-import {openDatabase} from './db/openDatabase';
 import {OperatorError, reasonOf} from './errors';
 import {importRecording} from './history/importHistory';
+import {openHistory} from './history/openHistory';
 import {buildApp} from './http/buildApp';
 import {createJobs} from './jobs';
 import {createRedactor, type Log} from './log';
@@ -46,7 +46,7 @@ export async function startServer(settings: Settings, options: ServerOptions) {
 
   try {
     const areas = await loadAreas(settings);
-    const database = await openDatabase(settings);
+    const database = await openHistory(settings, log);
     undoSteps.push(database.close);
     log(`Using ${database.name}`);
     const {db} = database;
@@ -62,12 +62,13 @@ export async function startServer(settings: Settings, options: ServerOptions) {
     };
 
     if (source === 'recording' && RECORDING)
-      await importRecording(context, RECORDING);
+      await importRecording({db: database.bulkDb, log}, RECORDING);
     if (inventsHistory) await topUpSampleHistory(context);
 
     const providers = await chooseProviders(context, options.adjustStandIn);
     undoSteps.push(providers.close);
-    const services = createServices(context, providers, redact);
+    const services = createServices(context, database, providers, redact);
+    undoSteps.push(services.saveWhatIsLeft);
     if (inventsHistory || source === 'recording') {
       services.recent.add(await sweepsBeforeStart(context));
     }
@@ -94,8 +95,8 @@ export async function startServer(settings: Settings, options: ServerOptions) {
     });
 
     function runJobs() {
-      const finished = runScheduler(services, database, jobs);
-      undoSteps.push(() => finished.then(services.synchronize).catch(() => {}));
+      const finished = runScheduler(services, services.databaseWatch, jobs);
+      undoSteps.push(() => finished);
     }
     return {url, app, services, jobs, runJobs, close};
   } catch (error) {

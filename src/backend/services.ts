@@ -3,7 +3,8 @@ import type {Context} from './context';
 import {createCollector} from './crowds/collector';
 import {createLiveCrowds} from './crowds/liveCrowds';
 import {createRecentReadings} from './crowds/recentReadings';
-import {readMeta} from './db/queries';
+import {readDatabaseId} from './db/openDatabase';
+import type {Database} from './db/queries';
 import {createForecastLoader} from './forecasts/forecastLoader';
 import {createForecastStore} from './forecasts/forecastStore';
 import {createPopulationGrid} from './grid/populationGrid';
@@ -13,12 +14,14 @@ import type {Redact} from './log';
 import {createPlaceSearch} from './places/placeSearch';
 import type {Providers} from './providers/chooseProviders';
 import {createReportCounts} from './reports/reportCounts';
+import {createDatabaseWatch} from './status/databaseWatch';
 import {createFeedLog} from './status/feedLog';
 
 export type Services = ReturnType<typeof createServices>;
 
 export function createServices(
   context: Context,
+  database: Database,
   {seoul, tourism}: Providers,
   redact: Redact,
 ) {
@@ -34,8 +37,8 @@ export function createServices(
   let id: string | null = null;
 
   /** Brings memory and the database into step, whichever server runs the jobs. */
-  async function synchronize() {
-    id = (await readMeta(context.db, 'id')) ?? null;
+  async function bringIntoStep() {
+    id = await readDatabaseId(context.db);
     const stored = await recorder.store();
     await crowds.save();
     await typical.refresh();
@@ -45,11 +48,20 @@ export function createServices(
     }
   }
   const inTurn = pLimit(1);
+  const synchronize = () => inTurn(bringIntoStep);
+  const databaseWatch = createDatabaseWatch(context, database, synchronize);
 
   return {
     ...context,
-    databaseStatus: () => ({id, lastError: null, backlog: recorder.backlog()}),
+    databaseWatch,
+    tidyDatabase: database.tidy,
+    databaseStatus: () => ({
+      id,
+      lastError: databaseWatch.lastError() ?? recorder.lastError(),
+      backlog: recorder.backlog(),
+    }),
     feedLog,
+    recorder,
     recent,
     crowds,
     typical,
@@ -60,6 +72,12 @@ export function createServices(
     sweep: createCollector(context, seoul, {crowds, recorder, feedLog}),
     updateForecasts: createForecastLoader(context, tourism, forecasts, feedLog),
 
-    synchronize: () => inTurn(synchronize),
+    synchronize,
+
+    /** For a stop: a database that is known to be away is not waited for. */
+    async saveWhatIsLeft() {
+      if (!databaseWatch.lastError()) await synchronize().catch(() => {});
+      await recorder.putAway();
+    },
   };
 }

@@ -1,11 +1,11 @@
 import {readFileSync} from 'node:fs';
-import {parseEnv} from 'node:util';
 import {expect, test} from 'vitest';
+import {parseEnvFile} from './envFile';
 import {createRedactor} from './log';
 import {readSettings, SETTING_NAMES} from './settings';
 
 test('.env.template lists every setting, and a plain copy of it changes nothing', () => {
-  const template = parseEnv(readFileSync('.env.template', 'utf8'));
+  const template = parseEnvFile(readFileSync('.env.template', 'utf8'));
   expect(Object.keys(template).sort()).toEqual([...SETTING_NAMES].sort());
   expect(readSettings(template)).toMatchObject({
     source: 'sample',
@@ -13,6 +13,35 @@ test('.env.template lists every setting, and a plain copy of it changes nothing'
     HOST: '127.0.0.1',
     POLL_SECONDS: 300,
   });
+});
+
+const ENV = 'SEOUL_API_KEY=abc\nDATABASE_URL=postgres://db/seoul\n';
+
+test.each([
+  ['an indented comment', ENV.replace('\n', '\n  # the database\n')],
+  ['a line of spaces', ENV.replace('\n', '\n   \n')],
+  ['a BOM and CRLF', `\ufeff${ENV.replaceAll('\n', '\r\n')}`],
+  [
+    'export, quotes and spaces',
+    ENV.replace(/(\w+)=(.*)/g, 'export $1 = "$2" # note'),
+  ],
+  ['a setting that is commented out', `#PORT=1\n # HOST=x\n${ENV}`],
+])('a .env with %s loses no setting', (_, text) => {
+  expect(parseEnvFile(text)).toEqual({
+    SEOUL_API_KEY: 'abc',
+    DATABASE_URL: 'postgres://db/seoul',
+  });
+});
+
+test.each([
+  [ENV.replace('URL=', 'URL '), 'line 2 is not of the form DATABASE_URL=value'],
+  [ENV.toLowerCase(), 'line 1'],
+  [`set ${ENV}`, 'line 1'],
+  [ENV.replace('abc', '"abc'), 'line 1'],
+  [`NOTE="open\n${ENV}OTHER=shut"`, 'line 2'],
+  [Buffer.from(ENV, 'utf16le').toString(), 'UTF-8'],
+])('a .env that would lose a setting is refused (%#)', (text, message) => {
+  expect(() => parseEnvFile(text)).toThrow(message);
 });
 
 test('a key chooses the live source, and otherwise a recording its own', () => {

@@ -1,10 +1,11 @@
-import {writeFile} from 'node:fs/promises';
+import {mkdir, readdir, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {afterAll, beforeAll, describe, expect, test, vi} from 'vitest';
-import {MINUTE, seoulClock} from '../core/seoulTime';
+import {MINUTE, seoulClock, seoulIso} from '../core/seoulTime';
 import {getJson, phoneAt, starOf} from './testing/client';
 import {command, database, providers, server, tempDir} from './testing/perTest';
+import {readingsFrom} from './testing/readings';
 import {hasPostgres, startPostgres} from './testing/startPostgres';
 
 const eventually = check => vi.waitFor(check, {timeout: 40_000, interval: 100});
@@ -54,6 +55,10 @@ test('a start that cannot work names the cause', async () => {
   expect(
     await start({SEOUL_API_KEY: '', DATABASE_URL: '', RECORDING: 'absent.csv'}),
   ).toMatch(/Cannot read RECORDING/);
+
+  await rm(join(env.DATA_DIR, '.env'));
+  await mkdir(join(env.DATA_DIR, '.env'));
+  expect(await start({})).toMatch(/Cannot read .*\.env: EISDIR/);
 });
 
 test('after kill -9 during a sweep the last snapshot is served at once, and SIGTERM ends a hung sweep', async () => {
@@ -93,25 +98,83 @@ describe.skipIf(!hasPostgres)('on PostgreSQL (needs it installed)', () => {
     );
   });
 
-  test('the last snapshot is served through a restart of the database, and the sweeps resume', async () => {
+  /** A running server whose city has a new reading of POI001 whenever `measure` is called. */
+  async function sweepingServer() {
     const {city, env} = await liveSettings({postgres: postgres.url});
-    city.setLevel('POI001', 'busy');
+    const start = Math.floor(Date.now() / MINUTE - 30) * MINUTE;
+    let reading;
+    let count = 0;
+    const measure = level =>
+      (reading = readingsFrom(
+        'POI001',
+        seoulIso(start + count++ * MINUTE).slice(0, 16),
+        [level],
+      )[0]);
+    measure('busy');
+    city.data.crowd = async id => (id === 'POI001' ? reading : null);
     const running = command(env);
     const url = await running.ready();
-    const phone = phoneAt({url});
-    await eventually(async () => expect(await levelOf(url)).toBe('busy'));
+    const status = () => getJson(url, '/status');
+    await eventually(async () =>
+      expect((await status()).history.readings).toBe(1),
+    );
+    return {env, running, url, status, measure};
+  }
 
+  test.each([
+    ['stopped', () => postgres.stop(), () => postgres.start()],
+    [
+      'hung',
+      () => postgres.signal('SIGSTOP'),
+      () => postgres.signal('SIGCONT'),
+    ],
+  ])(
+    'while it is %s the sweeps go on, and their readings are stored afterwards',
+    async (_, breakIt, mendIt) => {
+      const {running, url, status, measure} = await sweepingServer();
+      const phone = phoneAt({url});
+
+      await breakIt();
+      try {
+        const refused = phone.call('PUT', '/stars', [starOf('POI001')]);
+        for (const level of ['crowded', 'quiet']) {
+          measure(level);
+          await eventually(async () => expect(await levelOf(url)).toBe(level));
+        }
+        await running.printed(/not answering/);
+        expect((await status()).database).toMatchObject({
+          lastError: 'The database is not answering.',
+          backlog: expect.toSatisfy(count => count >= 2),
+        });
+        expect((await refused).status).toBe(500);
+      } finally {
+        await mendIt();
+      }
+
+      await eventually(async () =>
+        expect(await status()).toMatchObject({
+          history: {readings: 3},
+          database: {lastError: null, backlog: 0},
+        }),
+      );
+      expect((await phone.call('PUT', '/stars', [])).status).toBe(204);
+      expect(running.output()).not.toMatch(new RegExp(`${phone.id}|TESTKEY`));
+    },
+  );
+
+  test('readings that are waiting at a stop are stored at the next start', async () => {
+    const {env, running, url, measure} = await sweepingServer();
     await postgres.stop();
-    await running.printed(/not answering/);
-    expect(await levelOf(url)).toBe('busy');
-    expect((await getJson(url, '/status')).source).toBe('live');
-    expect((await phone.call('PUT', '/stars', [])).status).toBe(500);
-
-    await postgres.start();
-    city.setLevel('POI001', 'crowded');
-    await eventually(async () => expect(await levelOf(url)).toBe('crowded'));
-    expect((await phone.call('PUT', '/stars', [])).status).toBe(204);
-    expect(running.output()).not.toMatch(new RegExp(`${phone.id}|TESTKEY`));
+    try {
+      measure('quiet');
+      await eventually(async () => expect(await levelOf(url)).toBe('quiet'));
+      expect((await running.kill('SIGTERM')).code).toBe(0);
+    } finally {
+      await postgres.start();
+    }
+    const again = await command({...env, SEOUL_API_KEY: 'WRONG'}).ready();
+    expect((await getJson(again, '/status')).history.readings).toBe(2);
+    expect(await readdir(join(env.DATA_DIR, 'backlog'))).toEqual([]);
   });
 
   test('two servers share one sweep and one of each alert, and the second takes over', async () => {
@@ -151,13 +214,14 @@ describe.skipIf(!hasPostgres)('on PostgreSQL (needs it installed)', () => {
     await eventually(async () =>
       expect(await phone.messages()).toHaveLength(1),
     );
-    const messages = await phone.messages();
+    const ids = async () => (await phone.messages()).map(({id}) => id);
+    const sent = await ids();
 
     await servers[leader].kill();
     await eventually(async () =>
       expect(await levelOf(urls[follower])).toBe(['busy', 'crowded'][follower]),
     );
     await sleep(1500);
-    expect(await phone.messages()).toEqual(messages);
+    expect(await ids()).toEqual(sent);
   });
 });

@@ -7,7 +7,7 @@ type HeadCount = {observedAt: number; popMin: number; popMax: number};
 
 const IDEAL_GAP = 30 * MINUTE;
 const SHORTEST_GAP = 20 * MINUTE;
-const LONGEST_GAP = 45 * MINUTE;
+export const LONGEST_GAP = 45 * MINUTE;
 const SMALLEST_CHANGE_PERCENT = 10;
 
 /** Of two that are equally near, the later. */

@@ -69,7 +69,7 @@ export function createCollector(
     isRefusing = stoppedBy !== undefined;
     badKeySweeps = stoppedBy?.kind === 'key' ? badKeySweeps + 1 : 0;
     turnsToSkip = Math.min(2 ** badKeySweeps, longestPause) - 1;
-    await feedLog.record('crowds', {
+    feedLog.record('crowds', {
       updated: measurements.length > 0,
       error: errorOf(answers),
     });

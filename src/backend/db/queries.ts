@@ -13,10 +13,16 @@ export type Db = PgDatabase<RowsResult>;
 
 export type Database = {
   db: Db;
+  /** For imports and exports, which may take as long as they need. */
+  bulkDb: Db;
   /** For people to read; it holds no password. */
   name: string;
   /** Whether this process is the one that runs the jobs. */
   leads(): Promise<boolean>;
+  /** Throws while the disk is too full to write to. */
+  assertRoom(): void;
+  /** Frees the space of dead rows and of the write-ahead log. */
+  tidy(): Promise<void>;
   close(): Promise<void>;
 };
 

@@ -53,12 +53,12 @@ export function createPopulationGrid(
     /** Resolves to whether all went well. */
     async update(): Promise<boolean> {
       try {
-        await feedLog.record('grid', {updated: await loadIfNewer()});
+        feedLog.record('grid', {updated: await loadIfNewer()});
         return true;
       } catch (fault) {
         stopping.throwIfAborted();
         const error = `Not loaded: ${reasonOf(fault)}.`;
-        await feedLog.record('grid', {updated: false, error});
+        feedLog.record('grid', {updated: false, error});
         return false;
       }
     },

@@ -13,14 +13,17 @@ export function createBacklog() {
   return {
     size: () => waiting.size,
 
+    /** Returns how many were dropped. */
     add(rows: readonly Measurement[]) {
       for (const row of rows) {
         if (!waiting.has(keyOf(row))) waiting.set(keyOf(row), row);
       }
+      const dropped = Math.max(0, waiting.size - BACKLOG_LIMIT);
       for (const key of waiting.keys()) {
         if (waiting.size <= BACKLOG_LIMIT) break;
         waiting.delete(key);
       }
+      return dropped;
     },
 
     /** A batch stays until `write` has taken it, so `write` may see it again. */

@@ -3,6 +3,8 @@ import {searchKey} from '../../core/search';
 import {AREA_CODE} from '../areas/areaCode';
 import {reasonOf} from '../errors';
 import {LEVELS_BY_CITY_WORD} from '../providers/fields';
+import {cellText} from './cellText';
+import {placeOfColumn, placesOf, type Column} from './historyHeader';
 import {
   EARLIEST_READING,
   MAX_HEAD_COUNT,
@@ -10,15 +12,12 @@ import {
 } from './measurement';
 import {parseTimeCell, type DateOrder} from './timeCell';
 
-export const HISTORY_COLUMNS = [
-  'area_code',
-  'observed_at',
-  'level',
-  'pop_min',
-  'pop_max',
-] as const;
-
-export type RowRules = {dateOrder?: DateOrder; notAfter?: number};
+export type RowRules = {
+  dateOrder?: DateOrder;
+  notAfter?: number;
+  /** Called for each row that is left out as the city's own average. */
+  onCityAverage?: () => void;
+};
 
 const REMEMBERED_CELLS = 10_000;
 
@@ -39,38 +38,36 @@ function parseLevel(cell: string) {
   const level = LEVELS_BY_WORD.get(searchKey(cell));
   if (level) return level;
   throw new Error(
-    `is not one of ${[...LEVELS, ...LEVELS_BY_CITY_WORD.keys()].join(', ')}. If it looks garbled, save the file as "CSV UTF-8"`,
+    `is not one of ${[...LEVELS, ...LEVELS_BY_CITY_WORD.keys()].join(', ')}`,
   );
 }
 
 function parseHeadCount(cell: string) {
-  // People are whole, so a mark before three digits can only group thousands.
+  // People are whole, so a mark before three digits can only group thousands, even one that is not UTF-8.
   const [, digits] =
-    /^([1-9]\d{0,2}(?:[,.'’\s]\d{3})+|\d+)(?:[.,]00?)?$/.exec(cell) ?? [];
+    /^([1-9]\d{0,2}(?:[,.'’\s\uFFFD]\d{3})+|\d+)(?:[.,]00?)?$/.exec(cell) ?? [];
   const isScientific = /^\d(\.\d+)?E\+?\d+$/i.test(cell);
   const count = Number(isScientific ? cell : digits?.replace(/\D/g, ''));
   if (Number.isInteger(count) && count <= MAX_HEAD_COUNT) return count;
   throw new Error('is not a number of people');
 }
 
-/** Reads rows of the given header. A fault's message names the column and the value. */
+/** Reads rows of bytes under the given header; null is no reading. A fault's message names the column and the value. */
 export function createRowReader(header: string[], rules: RowRules) {
-  function reader<Value>(name: string, parse: (cell: string) => Value) {
-    const keys = header.map(searchKey);
-    const index = keys.indexOf(searchKey(name));
-    if (index < 0) throw new Error(`the header has no ${name} column`);
-    if (keys.lastIndexOf(searchKey(name)) > index) {
-      throw new Error(`the header has two ${name} columns`);
-    }
+  function reader<Value>(name: Column, parse: (cell: string) => Value) {
+    const index = placeOfColumn(header, name);
     // A few hundred values make up nearly every cell of a file.
     const known = new Map<string, Value>();
     return (cells: string[]) => {
-      const cell = cells[index]?.trim();
+      const bytes = cells[index] ?? '';
+      const seen = known.get(bytes);
+      if (seen !== undefined) return seen;
+      const cell = cellText(bytes);
       if (!cell) throw new Error(`${name} is empty`);
       try {
         if (known.size > REMEMBERED_CELLS) known.clear();
-        const value = known.get(cell) ?? parse(cell.normalize('NFKC'));
-        known.set(cell, value);
+        const value = parse(cell.normalize('NFKC'));
+        known.set(bytes, value);
         return value;
       } catch (error) {
         const shown = JSON.stringify(cell.slice(0, 40));
@@ -90,11 +87,16 @@ export function createRowReader(header: string[], rules: RowRules) {
   const levelOf = reader('level', parseLevel);
   const minOf = reader('pop_min', parseHeadCount);
   const maxOf = reader('pop_max', parseHeadCount);
+  const [averageAt] = placesOf(header, 'REPLACE_YN');
 
-  return (cells: string[]): Measurement => {
+  return (cells: string[]): Measurement | null => {
     // An unquoted 10,000 would otherwise be read as 10 and 0.
     if (cells.slice(header.length).some(cell => cell.trim())) {
       throw new Error('the row has more cells than the header');
+    }
+    if (averageAt !== undefined && searchKey(cells[averageAt] ?? '') === 'y') {
+      rules.onCityAverage?.();
+      return null;
     }
     const row = {
       neighborhoodId: codeOf(cells),

@@ -3,8 +3,9 @@ import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {inSeoul, MINUTE} from '../../core/seoulTime';
+import {LEVELS_BY_CITY_WORD} from '../providers/fields';
 import {seoul} from '../testing/client';
 import {tempDir} from '../testing/perTest';
 import {readHistoryFile} from './readHistoryFile';
@@ -69,6 +70,10 @@ test.each([
     'with numbers spelled otherwise',
     CLEAN.replace('10000', '1.00E+04').replace('12000', '１２０００'),
   ],
+  [
+    'with a BOM before a quoted header',
+    `\ufeff${CLEAN.replace('area_code', '"area_code"')}`,
+  ],
   ['with decomposed Hangul', CLEAN.normalize('NFD')],
   ['with more columns', CLEAN.replace(/^(.+)$/gm, 'note,$1,')],
   ['joined to another', CLEAN.replace('\nPOI002', `\n${HEADER}POI002`)],
@@ -76,9 +81,33 @@ test.each([
   expect(await read(content)).toEqual(READINGS);
 });
 
-test('Korean levels are read from CP949, and from UTF-8 after a long start in ASCII', async () => {
-  const korean = await read(iconv.encode(HEADER + ROWS.repeat(10), 'cp949'));
-  expect(korean).toEqual(Array(10).fill(READINGS).flat());
+test.each([1, 3, 500])('%i rows of CP949 are read', async count => {
+  const rows = Array.from(
+    {length: count},
+    (_, at) => [...LEVELS_BY_CITY_WORD][at % 5],
+  );
+  const text = rows.map(
+    ([word]) => `홍대 관광특구,POI007,2026년 6월 4일 오후 7:00,${word},1,2\r\n`,
+  );
+  const read949 = await read(
+    iconv.encode(`장소,${HEADER}${text.join('')}`, 'cp949'),
+  );
+  expect(read949.map(row => [row.level, row.observedAt])).toEqual(
+    rows.map(([, level]) => [level, seoul('2026-06-04 19:00')]),
+  );
+});
+
+test("the city's own field names are read, and its averages left out", async () => {
+  const onCityAverage = vi.fn();
+  const file = `AREA_NM,AREA_CD,AREA_CONGEST_LVL,AREA_PPLTN_MIN,AREA_PPLTN_MAX,REPLACE_YN,PPLTN_TIME
+강남,POI001,약간 붐빔,10000,12000,N,2026-06-04 08:20
+강남,POI001,보통,8000,8500,Y,2026-06-04 08:25
+동대문,POI002,여유,0,100,N,2026-06-04 20:20`;
+  expect(await read(file, {onCityAverage})).toEqual(READINGS);
+  expect(onCityAverage).toHaveBeenCalledOnce();
+});
+
+test('Korean levels are read from UTF-8 after a long start in ASCII', async () => {
   const ascii = 'POI001,2026-06-03 08:20,busy,1,2\n'.repeat(5000);
   expect((await read(HEADER + ascii + ROWS)).slice(-2)).toEqual(READINGS);
 });
@@ -105,6 +134,16 @@ test.each([
   ['no header', ROWS, /no header/],
   ['nothing in it', '', /no header/],
   ['a column missing', CLEAN.replace('level', 'colour'), /no level column/],
+  [
+    'other names',
+    `Crowds\ncode,when,level,low,high\n${ROWS}`,
+    /line 2: the header "code, when, level, low, high" has no .* Rename the column of the area's code to area_code, that of the time to observed_at/,
+  ],
+  [
+    'an endless row of commas',
+    gzipSync(HEADER + ','.repeat(50_000_000)),
+    /line 2: the row is over 64 KB/,
+  ],
   ['its end cut off', gzipSync(CLEAN).subarray(0, -12), /unexpected end/],
 ])('a file with %s is refused', async (_, content, message) => {
   await expect(read(content)).rejects.toThrow(message);

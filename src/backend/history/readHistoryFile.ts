@@ -1,66 +1,68 @@
 import {createReadStream} from 'node:fs';
-import {PassThrough, pipeline, type Readable} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
+import {pipeline, type Readable} from 'node:stream';
 import {createGunzip} from 'node:zlib';
-import chardet from 'chardet';
-import {parse, type Info} from 'csv-parse';
+import {CsvError, parse, type Info} from 'csv-parse';
 import iconv from 'iconv-lite';
-import {searchKey} from '../../core/search';
 import {OperatorError, reasonOf} from '../errors';
-import {createRowReader, HISTORY_COLUMNS, type RowRules} from './historyRow';
+import {cellText} from './cellText';
+import {findHeader} from './historyHeader';
+import {createRowReader, type RowRules} from './historyRow';
 import type {Measurement} from './measurement';
 
 const BATCH_ROWS = 10_000;
-const MAX_ROW_LENGTH = 65_536;
+const MAX_ROW_BYTES = 65_536;
+/** As many as a spreadsheet has. Any more count towards the row's size, which empty cells do not. */
+const MAX_COLUMNS = 16_384;
 const HEAD_BYTES = 65_536;
-const GZIP_MAGIC = '1f8b';
+
+/** What a file's first two bytes declare: gzip, or a byte order mark. */
+const UNWRAPPERS = [
+  {marks: ['1f8b'], unwrap: createGunzip},
+  {marks: ['fffe', 'feff'], unwrap: () => iconv.decodeStream('utf16')},
+  {marks: ['efbb'], unwrap: () => iconv.decodeStream('utf8')},
+];
 
 // A pipeline's fault also reaches whoever reads its last stream.
 const leftToTheReader = () => {};
 
-async function openBytes(path: string): Promise<Readable> {
-  const magic = await buffer(createReadStream(path, {end: 1}));
-  return pipeline(
-    createReadStream(path),
-    magic.toString('hex') === GZIP_MAGIC ? createGunzip() : new PassThrough(),
-    leftToTheReader,
-  );
-}
-
-/** The header may have a title above it, and it shows which separator the file uses. */
-async function findLayout(path: string) {
+async function headOf(stream: Readable) {
   let head = Buffer.alloc(0);
-  for await (const chunk of await openBytes(path)) {
-    head = Buffer.concat([head, chunk]);
+  for await (const chunk of stream) {
+    head = Buffer.concat([head, Buffer.from(chunk)]);
     if (head.length >= HEAD_BYTES) break;
   }
-  // Korean Excel saves CP949. A start in plain ASCII says nothing of what follows.
-  const encoding = chardet.detect(head)?.replace('ASCII', 'UTF-8') ?? 'UTF-8';
-  const lines = iconv.decode(head, encoding).split(/\r\n|\r|\n/);
-  for (const [index, line] of lines.entries()) {
-    const delimiter = [',', ';', '\t', '|'].find(mark => {
-      const names = line.split(mark).map(searchKey);
-      const found = HISTORY_COLUMNS.filter(at => names.includes(searchKey(at)));
-      return found.length > 1;
-    });
-    if (delimiter) return {encoding, delimiter, headerLine: index + 1};
+  return head;
+}
+
+/** Gives a way to open the file's bytes, and their beginning. */
+async function unwrapped(path: string) {
+  let open = (): Readable => createReadStream(path);
+  let head = await headOf(open());
+  for (const {marks, unwrap} of UNWRAPPERS) {
+    if (!marks.includes(head.toString('hex', 0, 2))) continue;
+    const openWrapped = open;
+    open = () => pipeline(openWrapped(), unwrap(), leftToTheReader) as Readable;
+    head = await headOf(open());
   }
-  throw new Error(
-    `it has no header. A history file is CSV with the columns ${HISTORY_COLUMNS.join(', ')}`,
-  );
+  return {open, head};
 }
 
 async function* readBatches(path: string, rules: RowRules) {
-  const {encoding, delimiter, headerLine} = await findLayout(path);
+  const {open, head} = await unwrapped(path);
+  const {delimiter, headerLine} = findHeader(
+    head.toString('latin1').split(/\r\n|\r|\n/),
+  );
   const records: AsyncIterable<{record: string[]; info: Info}> = pipeline(
-    await openBytes(path),
-    iconv.decodeStream(encoding),
+    open(),
     parse({
       delimiter,
+      // Cells stay bytes until `cellText` reads them.
+      encoding: 'latin1',
       record_delimiter: ['\r\n', '\n', '\r'],
       from_line: headerLine,
       info: true,
-      max_record_size: MAX_ROW_LENGTH,
+      ignore_last_delimiters: MAX_COLUMNS,
+      max_record_size: MAX_ROW_BYTES,
       relax_column_count: true,
       relax_quotes: true,
       skip_records_with_empty_values: true,
@@ -69,14 +71,18 @@ async function* readBatches(path: string, rules: RowRules) {
   );
 
   let header: string[] = [];
-  let readRow: ((cells: string[]) => Measurement) | undefined;
+  let readRow: ReturnType<typeof createRowReader> | undefined;
   let batch: Measurement[] = [];
   for await (const {record, info} of records) {
     try {
-      if (!readRow) readRow = createRowReader((header = record), rules);
+      if (!readRow) {
+        header = record;
+        readRow = createRowReader(header.map(cellText), rules);
+      }
       // Files that were joined end to end repeat their header.
-      else if (header.some((name, at) => name !== record[at]))
-        batch.push(readRow(record));
+      if (header.every((name, at) => name === record[at])) continue;
+      const row = readRow(record);
+      if (row) batch.push(row);
     } catch (error) {
       throw new Error(`line ${info.lines}: ${reasonOf(error)}`, {cause: error});
     }
@@ -87,13 +93,26 @@ async function* readBatches(path: string, rules: RowRules) {
   if (batch.length > 0) yield batch;
 }
 
+function causeOf(error: unknown) {
+  return error instanceof CsvError && error.code === 'CSV_MAX_RECORD_SIZE'
+    ? `line ${error.lines}: the row is over ${MAX_ROW_BYTES / 1024} KB, or a quote was left open`
+    : reasonOf(error);
+}
+
+export class UnreadableHistory extends OperatorError {
+  constructor(
+    readonly reason: string,
+    path: string,
+  ) {
+    super(`Cannot read ${path}: ${reason}. Nothing was imported.`);
+  }
+}
+
 /** Streams a CSV file, gzipped or not, in batches. */
 export async function* readHistoryFile(path: string, rules: RowRules) {
   try {
     yield* readBatches(path, rules);
   } catch (error) {
-    throw new OperatorError(
-      `Cannot read ${path}: ${reasonOf(error)}. Nothing was imported.`,
-    );
+    throw new UnreadableHistory(causeOf(error), path);
   }
 }

@@ -1,20 +1,54 @@
 import type {Context} from '../context';
-import {createBacklog} from './backlog';
+import {reasonOf} from '../errors';
+import {spelled} from '../log';
+import {BACKLOG_LIMIT, createBacklog} from './backlog';
+import {archiveOf, waitingRoomOf} from './dayFiles';
 import type {Measurement} from './measurement';
 import {storeReadings} from './storeReadings';
 
 export type Recorder = ReturnType<typeof createRecorder>;
 
 /** Takes each sweep into the history, without ever waiting for the database. */
-export function createRecorder({db, settings, inventsHistory}: Context) {
+export function createRecorder(context: Context) {
+  const {db, settings, inventsHistory, log} = context;
+  const archive = archiveOf(context);
+  const unfiled = createBacklog();
   const unstored = createBacklog();
-  const records = settings.source !== 'recording' && !inventsHistory;
+  let cannotFile = false;
+  let isDropping = false;
+
+  async function file(sweep: readonly Measurement[]) {
+    if (!archive) return;
+    unfiled.add(sweep);
+    try {
+      await unfiled.drain(archive.add);
+      if (cannotFile) log("The day's history file is being written again.");
+      cannotFile = false;
+    } catch (error) {
+      if (!cannotFile) {
+        log(`The day's history file cannot be written: ${reasonOf(error)}`);
+      }
+      cannotFile = true;
+    }
+  }
 
   return {
     backlog: unstored.size,
+    lastError: () =>
+      cannotFile ? "The day's history file cannot be written." : null,
+
     async keep(sweep: readonly Measurement[]) {
-      if (records) unstored.add(sweep);
+      if (settings.source === 'recording' || inventsHistory) return;
+      await file(sweep);
+      const drops = unstored.add(sweep) > 0;
+      if (drops && !isDropping) {
+        log(
+          `${spelled(BACKLOG_LIMIT)} readings are waiting for the database, so the oldest are being dropped.`,
+        );
+      }
+      isDropping = drops;
     },
+
     /** Resolves to how many readings were new. */
     async store() {
       let stored = 0;
@@ -22,6 +56,18 @@ export function createRecorder({db, settings, inventsHistory}: Context) {
         stored += await storeReadings(db, batch);
       });
       return stored;
+    },
+
+    /** At a stop, puts what the database has not taken where the next start finds it. */
+    async putAway() {
+      const files = archive ?? waitingRoomOf(context);
+      const count = spelled(unstored.size());
+      if (!files || unstored.size() === 0) return;
+      await unstored.drain(files.add).then(
+        () =>
+          log(`${count} readings wait in ${files.folder} for the next start.`),
+        error => log(`Up to ${count} readings are lost: ${reasonOf(error)}`),
+      );
     },
   };
 }

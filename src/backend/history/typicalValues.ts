@@ -102,6 +102,8 @@ export function createTypicalValues({db, now}: Pick<Context, 'db' | 'now'>) {
     extent: () => extent,
     holidays: () => holidays.dates,
     holidayStatus: () => holidays.status,
+    areaIds: () =>
+      new Set(weekdays.flatMap(({hoursByArea}) => [...hoursByArea.keys()])),
     has: (id: string) => weekdays.some(({hoursByArea}) => hoursByArea.has(id)),
     weekOf: (id: string): TypicalWeek => totalsOf(id).map(typicalOfTotal),
     /** A row for each hour that has a sample. */

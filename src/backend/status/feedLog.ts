@@ -9,11 +9,21 @@ export type FeedLog = ReturnType<typeof createFeedLog>;
 
 /** How each feed last fared. It is stored, so that every server tells the same. */
 export function createFeedLog({db, now, log}: Context, redact: Redact) {
-  let rows: (typeof feeds.$inferSelect)[] = [];
-  const rowOf = (name: FeedName) => rows.find(row => row.name === name);
+  const held = new Map<string, typeof feeds.$inferSelect>();
+  const unsaved = new Set<string>();
 
+  /** Stores what this server has noted, and takes what another has. */
   async function refresh() {
-    rows = await db.select().from(feeds);
+    for (const row of [...unsaved].flatMap(name => held.get(name) ?? [])) {
+      await db
+        .insert(feeds)
+        .values(row)
+        .onConflictDoUpdate({target: feeds.name, set: row});
+      if (held.get(row.name) === row) unsaved.delete(row.name);
+    }
+    for (const row of await db.select().from(feeds)) {
+      if (!unsaved.has(row.name)) held.set(row.name, row);
+    }
   }
 
   const logged = new Map<FeedName, string | null>();
@@ -27,18 +37,17 @@ export function createFeedLog({db, now, log}: Context, redact: Redact) {
 
   return {
     refresh,
-    async record(name: FeedName, outcome: {updated: boolean; error?: string}) {
+    record(name: FeedName, outcome: {updated: boolean; error?: string}) {
       const lastError = outcome.error ? redact(outcome.error) : null;
       logChange(name, lastError);
-      const set = {lastError, ...(outcome.updated && {updatedAt: now()})};
-      await db
-        .insert(feeds)
-        .values({name, ...set})
-        .onConflictDoUpdate({target: feeds.name, set});
-      await refresh();
+      const updatedAt = outcome.updated
+        ? now()
+        : (held.get(name)?.updatedAt ?? null);
+      held.set(name, {name, updatedAt, lastError});
+      unsaved.add(name);
     },
     statusOf(name: FeedName): Status['feeds'][FeedName] {
-      const {updatedAt = null, lastError = null} = rowOf(name) ?? {};
+      const {updatedAt = null, lastError = null} = held.get(name) ?? {};
       if (updatedAt === null) return {updatedAt, ageSeconds: null, lastError};
       return {
         updatedAt: seoulIso(updatedAt),

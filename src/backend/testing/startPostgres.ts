@@ -1,7 +1,7 @@
 import {execFile} from 'node:child_process';
 import {once} from 'node:events';
 import {existsSync, readdirSync} from 'node:fs';
-import {rm} from 'node:fs/promises';
+import {readFile, rm} from 'node:fs/promises';
 import {createServer, type AddressInfo} from 'node:net';
 import {dirname, join} from 'node:path';
 import {promisify} from 'node:util';
@@ -68,6 +68,15 @@ export async function startPostgres() {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     stop,
+    /** SIGSTOP makes it hang with its connections open, and SIGCONT ends that. */
+    async signal(name: 'SIGSTOP' | 'SIGCONT') {
+      const pidFile = await readFile(join(folder, 'postmaster.pid'), 'utf8');
+      const pid = parseInt(pidFile);
+      process.kill(pid, name);
+      const {stdout} = await exec('pgrep', ['-P', String(pid)]);
+      for (const child of stdout.trim().split('\n'))
+        process.kill(Number(child), name);
+    },
     async remove() {
       if (existsSync(join(folder, 'postmaster.pid'))) await stop();
       await rm(folder, {recursive: true});

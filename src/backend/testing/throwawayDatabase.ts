@@ -28,8 +28,9 @@ async function templateFor(recording: string | undefined) {
 
   await mkdir(TEMPLATES, {recursive: true});
   const workshop = await mkdtemp(join(TEMPLATES, 'draft-'));
-  const {db, close} = await openEmbedded(join(workshop, 'db'));
-  if (recording) await importRecording({db, log: () => {}}, recording);
+  const log = () => {};
+  const {db, close} = await openEmbedded(join(workshop, 'db'), {log});
+  if (recording) await importRecording({db, log}, recording);
   await close();
   await rename(join(workshop, 'db'), template).catch(error => {
     // Another worker may have finished first.
