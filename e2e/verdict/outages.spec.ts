@@ -15,6 +15,7 @@ test('after the server was down, areas stay faded until the sweep is seen, withi
   await app.cutOffServer();
   server.setNow(server.now() + 90 * MINUTE);
   await page.clock.fastForward(90 * MINUTE);
+  await page.clock.fastForward(20_000);
   await expect(app.banner).toHaveText('Offline — data from 15:00');
 
   await app.restoreServer();

@@ -3,7 +3,7 @@ import {MINUTE} from './seoulTime';
 import type {Trend} from './trend';
 import type {LiveSnapshot} from './wire/crowds';
 
-const FETCH_GOES_STALE = 15 * MINUTE;
+export const FETCH_GOES_STALE = 15 * MINUTE;
 /** Readings arrive about 30 minutes old, and the feed can freeze while answering. */
 const MEASUREMENT_GOES_STALE = 60 * MINUTE;
 

@@ -19,8 +19,8 @@ export function useFeed() {
   const age = feedAge(readings);
   const offline = error !== null || !connected;
   // A cache that this launch has not yet refreshed says nothing about the city's feed,
-  // and nor does one that went stale in the background and is being refreshed.
-  const answered = dataUpdatedAt > errorUpdatedAt && !(isFetching && isStale);
+  // and nor does one that went stale while the app slept.
+  const answered = dataUpdatedAt > errorUpdatedAt && !isStale;
 
   return {
     age,
