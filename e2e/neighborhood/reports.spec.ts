@@ -22,7 +22,9 @@ test.describe('in the neighborhood', () => {
     page,
   }) => {
     await report(app, page, 'Busy');
-    await expect(page.getByText('Report sent. Thank you!')).toBeVisible();
+    await expect(
+      page.getByText('Hongdae: Report sent. Thank you!'),
+    ).toBeVisible();
     await expect(page.getByTestId('report-counts')).toHaveText('Busy 1');
 
     await report(app, page, 'Quiet');
@@ -42,7 +44,9 @@ test.describe('in the neighborhood', () => {
       .getByRole('button', {name: 'Busy'})
       .dblclick();
     await expect(page.getByTestId('report-counts')).toHaveText('Busy 1');
-    await expect(page.getByText('Report sent. Thank you!')).toBeVisible();
+    await expect(
+      page.getByText('Hongdae: Report sent. Thank you!'),
+    ).toBeVisible();
   });
 
   test('acceptance 9: in airplane mode a report is queued, then sent on reconnecting', async ({
@@ -61,6 +65,26 @@ test.describe('in the neighborhood', () => {
     await expect(page.getByTestId('report-counts')).toHaveText('Busy 1');
   });
 
+  test('a server’s fault is not called being offline, and a report that it makes late says so', async ({
+    app,
+    page,
+    server,
+  }) => {
+    await page.route(/\/reports$/, route => route.fulfill({status: 503}));
+    await report(app, page, 'Busy');
+    const toast = page.getByTestId('toast');
+    await expect(toast).toContainText(
+      'Hongdae: Report saved. The server hasn’t taken it yet',
+    );
+
+    await app.passTime(61 * MINUTE);
+    await page.unrouteAll({behavior: 'wait'});
+    server.setNow(server.now() + MINUTE);
+    await page.clock.fastForward(MINUTE);
+    await expect(toast).toContainText(/^Hongdae: .* too old to count/);
+    expect((await counts(app)).busy).toBe(0);
+  });
+
   test('a report whose reply is lost survives a restart and counts once', async ({
     app,
     page,
@@ -76,7 +100,9 @@ test.describe('in the neighborhood', () => {
 
     await page.unrouteAll({behavior: 'wait'});
     await page.reload();
-    await expect(page.getByText('Report sent. Thank you!')).toBeVisible();
+    await expect(
+      page.getByText('Hongdae: Report sent. Thank you!'),
+    ).toBeVisible();
     expect((await app.serverRecords()).reports).toHaveLength(1);
   });
 });

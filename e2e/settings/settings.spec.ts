@@ -1,3 +1,4 @@
+import {phoneAt} from '../../src/backend/testing/client';
 import {MINUTE} from '../../src/core/seoulTime';
 import {centreOf} from '../support/driveApp';
 import {expect, HONGDAE, test} from '../support/fixtures';
@@ -59,16 +60,46 @@ test.describe('with data on the phone and the server', () => {
   }) => {
     await app.cutOffServer();
     await deleteMyData(app);
-    await page.reload();
     const pending = page.getByText(
       'The server’s copy goes as soon as it can be reached.',
     );
-    await expect(pending).toBeVisible();
+    await expect(pending).toBeInViewport({ratio: 1});
+    await page.reload();
+    await expect(pending).toBeInViewport({ratio: 1});
     expect(await app.serverRecords(deviceId)).not.toBeNull();
 
     await app.restoreServer();
+    await app.tab('Stars').click();
     await page.clock.fastForward(MINUTE);
-    await expect(pending).toBeHidden();
+    await expect(
+      page.getByText('The server’s copy is gone too.'),
+    ).toBeVisible();
+    await expect(pending).toHaveCount(0);
+    expect(await app.serverRecords(deviceId)).toBeNull();
+  });
+
+  test('a list of stars that arrives after the deletion brings nothing back', async ({
+    app,
+    page,
+    server,
+  }) => {
+    await page.route(/\/stars$/, () => {});
+    await app.tab('Stars').click();
+    const sending = page.waitForRequest(request =>
+      request.url().endsWith('/stars'),
+    );
+    await page.getByRole('switch', {name: 'Quiet alert'}).click();
+    const held = await sending;
+    await app.tab('Settings').click();
+    await deleteMyData(app);
+    await expect(page.getByText('Your data has been deleted.')).toBeVisible();
+
+    const late = await phoneAt(server, deviceId).call(
+      'PUT',
+      '/stars',
+      held.postData(),
+    );
+    expect(late.status).toBe(410);
     expect(await app.serverRecords(deviceId)).toBeNull();
   });
 });
@@ -92,6 +123,32 @@ test('theme, language and text size apply at once and are kept', async ({
   await expect(page.locator('html')).toHaveAttribute('lang', 'ko');
 });
 
+test('text cannot be set below the device’s own size, and the page says why', async ({
+  app,
+  page,
+}) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.enable');
+  await devTools.send('Page.setFontSizes', {fontSizes: {standard: 24}});
+  await app.store('settings', {textScale: 2});
+  await app.open('/settings');
+  await expect(
+    page.getByText('Your device’s own text size is 150%'),
+  ).toBeVisible();
+  const slider = page.getByRole('slider', {name: 'Text size'});
+  await slider.tap({trial: true});
+  await app.drag(
+    {x: 360, y: (await centreOf(slider)).y},
+    {dx: -340, end: null},
+  );
+  await expect(page.getByText('Preview at 150%')).toBeVisible();
+  await app.touch('touchEnd');
+  await expect
+    .poll(async () => (await app.stored('settings')).textScale)
+    .toBe(1);
+  await expect(slider).toHaveAttribute('aria-valuetext', '150%');
+});
+
 test('a damaged value costs only that value', async ({app, page}) => {
   await app.store('stars', {stars: [{...STAR, neighborhoodId: 42}, STAR]});
   await app.store('settings', {theme: 'plaid', language: 'ko'});
@@ -107,9 +164,7 @@ test('a damaged value costs only that value', async ({app, page}) => {
 
   await app.openMap();
   await app.tab('즐겨찾기').click();
-  await expect(page.locator('[data-testid^="star-"]')).toHaveText([
-    /홍대 관광특구/,
-  ]);
+  await expect(page.locator('[data-testid^="star-"]')).toHaveText([/홍대/]);
   await app.tab('코스').click();
   await expect(page.getByTestId('course-row')).toContainText('Palace walk');
 });

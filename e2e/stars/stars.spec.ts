@@ -2,6 +2,7 @@ import {MINUTE} from '../../src/core/seoulTime';
 import {standInNotifications} from '../support/browserStandIns';
 import {expect, HONGDAE, test} from '../support/fixtures';
 import {switchFeed} from '../support/history';
+import {STAR} from '../support/storedData';
 
 async function starHongdae(app) {
   await app.openMap();
@@ -24,10 +25,11 @@ test('acceptance 5: a star and its alerts show in Stars and reach the server', a
 
   await starHongdae(app);
   const row = page.getByTestId(`star-${HONGDAE}`);
-  await expect(row).toContainText(/Zone(Quiet|Normal|Busy|Crowded)/);
+  await expect(row).toContainText(/Hongdae(Quiet|Normal|Busy|Crowded)/);
   await row.getByRole('switch', {name: 'Quiet alert'}).click();
   await row.getByRole('switch', {name: 'Morning briefing'}).click();
   await expect(row.getByLabel('Briefing time')).toHaveValue('08:00');
+  await expect(row).toContainText('Seoul time');
   await row.getByLabel('Briefing time').fill('07:30');
   await expect
     .poll(() => serverStars(app))
@@ -128,4 +130,53 @@ test('denied notifications bring a prompt', async ({app, page}) => {
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await app.button('Open settings').click();
   await expect(page.getByText('your browser’s settings')).toBeVisible();
+});
+
+test('Undo brings a star back in its place, with its alerts', async ({
+  app,
+  page,
+}) => {
+  const stars = [STAR, {...STAR, neighborhoodId: 'POI014', briefing: false}];
+  await app.store('stars', {stars});
+  await app.open('/stars');
+  const rows = page.locator('[data-testid^="star-"]');
+  await expect(rows.first()).toContainText('Hongdae');
+  await app.button('Unstar').first().click();
+  await expect(page.getByTestId('toast')).toContainText('Unstarred Hongdae');
+  await expect.poll(() => serverStars(app)).toEqual([stars[1]]);
+
+  await app.button('Undo').click();
+  await expect(rows).toHaveCount(2);
+  await expect(page.getByTestId('toast')).toBeHidden();
+  await expect.poll(() => serverStars(app)).toEqual(stars);
+});
+
+test('with storage full, a star and a switch stay as they were, and the user is told', async ({
+  app,
+  page,
+}) => {
+  await app.store('stars', {stars: [STAR]});
+  await app.open('/stars');
+  await expect.poll(() => serverStars(app)).toEqual([STAR]);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  const quietAlert = page.getByRole('switch', {name: 'Quiet alert'});
+  await quietAlert.click();
+  await app.button('Unstar').click();
+  await expect(page.getByTestId('toast')).toContainText('couldn’t be saved');
+  await expect(quietAlert).toBeChecked();
+  expect(await serverStars(app)).toEqual([STAR]);
+});
+
+test.describe('on a new server', () => {
+  test.use({serverOptions: {history: 'none'}});
+
+  test('a star says that it has no history', async ({app, page}) => {
+    await app.store('stars', {stars: [STAR]});
+    await app.open('/stars');
+    await expect(page.getByText('No history here yet')).toBeVisible();
+  });
 });
