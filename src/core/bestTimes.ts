@@ -3,6 +3,7 @@ import {
   isUnsteady,
   openHoursOf,
   visitingHours,
+  WEEKDAYS,
   type Hours,
   type Span,
 } from './dayShape';
@@ -13,7 +14,6 @@ import type {TypicalWeek} from './typical';
 import type {Gate} from './wire/areas';
 
 const BEST_COUNT = 3;
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 export type BestTime = Span & {weekday: number};
 

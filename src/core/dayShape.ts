@@ -9,6 +9,7 @@ export type Span = {from: number; until: number};
 
 export type Hours = readonly (Typical | null | undefined)[];
 
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const WHOLE_DAY: Span = {from: 0, until: 24};
 const VISITING_HOURS: Span = {from: 8, until: 22};
 /** An hour this close to the highest mean is part of the peak. */

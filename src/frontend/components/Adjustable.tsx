@@ -8,6 +8,8 @@ type Props = ViewProps & {
   last: number;
   valueText: string;
   onChange: (value: number) => void;
+  /** For values that go on past either end. */
+  onMove?: (steps: number) => void;
   pageStep: number;
   /** The step of the up arrow, where values lie in rows. */
   upStep?: number;
@@ -22,30 +24,32 @@ export function Adjustable({
   last,
   valueText,
   onChange,
+  onMove,
   pageStep,
   upStep = 1,
   style,
   ...props
 }: Props) {
-  function moveBy(steps: number) {
-    const next = clamp(value + steps, 0, last);
+  function moveTo(wanted: number) {
+    const next = clamp(wanted, 0, last);
     if (next !== value) onChange(next);
   }
+  const moveBy = onMove ?? ((steps: number) => moveTo(value + steps));
 
   function onKeyDown(event: KeyEvent) {
-    const steps = {
-      ArrowRight: 1,
-      ArrowLeft: -1,
-      ArrowUp: upStep,
-      ArrowDown: -upStep,
-      PageUp: pageStep,
-      PageDown: -pageStep,
-      Home: -last,
-      End: last,
+    const act = {
+      ArrowRight: () => moveBy(1),
+      ArrowLeft: () => moveBy(-1),
+      ArrowUp: () => moveBy(upStep),
+      ArrowDown: () => moveBy(-upStep),
+      PageUp: () => moveBy(pageStep),
+      PageDown: () => moveBy(-pageStep),
+      Home: () => moveTo(0),
+      End: () => moveTo(last),
     }[event.key];
-    if (steps === undefined) return;
+    if (!act) return;
     event.preventDefault();
-    moveBy(steps);
+    act();
   }
 
   return (

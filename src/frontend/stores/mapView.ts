@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {CITY_HALL, type LatLng} from '../../core/geometry';
-import {HOURS_IN_WEEK, weekdayOf, type Slot} from '../../core/seoulTime';
+import {hoursUntil, weekdayOf, type Slot} from '../../core/seoulTime';
 
 /** "next" is the next 24 hours; a number is a weekday, with 0 for Sunday. */
 export type Day = 'next' | number;
@@ -10,13 +10,18 @@ export type TimeChoice = {day: Day; slot: Slot | null};
 
 export const NOW: TimeChoice = {day: 'next', slot: null};
 
+/** An hour, on the track of its weekday. */
+export function choiceOfSlot(slot: Slot): TimeChoice {
+  return {day: weekdayOf(slot), slot};
+}
+
 /** How far ahead the choice is, while it is one of the next 24 hours. */
 export function hoursAheadIn(
   {day, slot}: TimeChoice,
   nowSlot: Slot,
 ): number | undefined {
   if (day !== 'next' || slot === null) return undefined;
-  const ahead = (slot - nowSlot + HOURS_IN_WEEK) % HOURS_IN_WEEK;
+  const ahead = hoursUntil(slot, nowSlot);
   return ahead >= 1 && ahead <= 24 ? ahead : undefined;
 }
 
@@ -77,7 +82,7 @@ export const mapViewActions = {
     choose(choice, {followed: useMapView.getState().followed});
     following = setTimeout(() => set({followed: choice}), FOLLOW_AFTER_MS);
   },
-  showSlot: (slot: Slot) => choose({day: weekdayOf(slot), slot}),
+  showSlot: (slot: Slot) => choose(choiceOfSlot(slot)),
   returnToNow: () => choose(NOW),
   playAt: (choice: TimeChoice) => choose(choice, {playing: true}),
   stopPlaying: () => set({playing: false}),

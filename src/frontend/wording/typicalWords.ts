@@ -1,7 +1,9 @@
 import type {IntlShape} from 'react-intl';
-import type {DayShape, Span} from '../../core/dayShape';
+import {hoursIn, type DayShape, type Span} from '../../core/dayShape';
+import type {Level} from '../../core/levels';
 import {hourLabel, weekdayOf, type Slot} from '../../core/seoulTime';
 import type {Typical} from '../../core/typical';
+import {levelWord} from '../../core/wording/levelWords';
 import {usualText} from './crowdWords';
 import {defineMessages} from '../../core/wording/defineMessages';
 import {spokenHour, weekdayName} from './timeWords';
@@ -17,6 +19,16 @@ const m = defineMessages({
     id: 'typical.busyOn',
     defaultMessage: 'busy on {busy} of {count} {weekday}s',
     description: 'On how many of the recorded dates this hour was busy',
+  },
+  measured: {
+    id: 'typical.measured',
+    defaultMessage: 'measured {level}',
+    description: 'Beside an hour’s usual level: the level that it really had',
+  },
+  closedHour: {
+    id: 'typical.closedHour',
+    defaultMessage: 'may be closed',
+    description: 'Beside an hour outside a gated place’s likely opening hours',
   },
   day: {
     id: 'typical.day',
@@ -42,6 +54,11 @@ const m = defineMessages({
     id: 'typical.calmTwice',
     defaultMessage: 'usually calm {first} and {second}',
     description: 'Both are times, such as "before 12:00" and "from 21:00"',
+  },
+  calmExcept: {
+    id: 'typical.calmExcept',
+    defaultMessage: 'usually calm, except {hours}',
+    description: '{hours} is a range, such as "14:00–15:00"',
   },
   neverCalm: {id: 'typical.neverCalm', defaultMessage: 'usually busy'},
   busiest: {
@@ -78,9 +95,24 @@ export function steadinessText(
   return `${usual} · ${intl.formatMessage(record, {count, busy, weekday})}`;
 }
 
+/** "measured busy" */
+export function measuredText(intl: IntlShape, level: Level): string {
+  return intl.formatMessage(m.measured, {
+    level: levelWord(intl, level).toLowerCase(),
+  });
+}
+
+export function closedText(intl: IntlShape): string {
+  return intl.formatMessage(m.closedHour);
+}
+
 /** "15:00–17:00" */
 export function spanText({from, until}: Span): string {
   return `${hourLabel(from)}–${hourLabel(until)}`;
+}
+
+function spokenSpan(intl: IntlShape, {from, until}: Span): string {
+  return `${spokenHour(intl, from)}–${spokenHour(intl, until % 24)}`;
 }
 
 function windowText(intl: IntlShape, {from, until}: Span): string {
@@ -89,7 +121,7 @@ function windowText(intl: IntlShape, {from, until}: Span): string {
     return intl.formatMessage(m.before, {hour: spokenHour(intl, until)});
   if (until === 24)
     return intl.formatMessage(m.from, {hour: spokenHour(intl, from)});
-  return spanText({from, until});
+  return spokenSpan(intl, {from, until});
 }
 
 function summaryText(intl: IntlShape, shape: DayShape): string {
@@ -97,12 +129,15 @@ function summaryText(intl: IntlShape, shape: DayShape): string {
     return shape.kind === 'closed'
       ? intl.formatMessage(m.closed)
       : usualText(intl, undefined).toLowerCase();
-  const [first, second] = shape.calm.map(span => windowText(intl, span));
+  const {calm, peak} = shape;
+  if (peak && [...calm, peak].flatMap(hoursIn).length === 24 && calm[1])
+    return intl.formatMessage(m.calmExcept, {hours: spokenSpan(intl, peak)});
+  const [first, second] = calm.map(span => windowText(intl, span));
   const summary = [
     first
       ? intl.formatMessage(second ? m.calmTwice : m.calm, {first, second})
       : !shape.partial && intl.formatMessage(m.neverCalm),
-    shape.peak && intl.formatMessage(m.busiest, {hours: spanText(shape.peak)}),
+    peak && intl.formatMessage(m.busiest, {hours: spokenSpan(intl, peak)}),
   ]
     .filter(Boolean)
     .join(', ');

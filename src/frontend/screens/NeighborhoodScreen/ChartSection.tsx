@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Heading, Text} from '../../components/Text';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 
 const m = defineMessages({
   asText: {id: 'chart.asText', defaultMessage: 'Show as text'},
@@ -14,11 +14,13 @@ type Props = {
   title: string;
   lines: () => string[];
   testID: string;
+  /** Stays above both the chart and its text. */
+  intro?: ReactNode;
   children: ReactNode;
 };
 
 /** A chart, and the same facts as text. */
-export function ChartSection({title, lines, testID, children}: Props) {
+export function ChartSection({title, lines, testID, intro, children}: Props) {
   const intl = useIntl();
   const [asText, setAsText] = useState(false);
   return (
@@ -32,6 +34,7 @@ export function ChartSection({title, lines, testID, children}: Props) {
           onPress={() => setAsText(!asText)}
         />
       </View>
+      {intro}
       {asText
         ? lines().map(line => (
             <Text key={line} variant="detail">

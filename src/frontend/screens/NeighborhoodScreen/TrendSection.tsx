@@ -1,99 +1,154 @@
-import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {freshLevel} from '../../../core/freshness';
-import {slotAfter} from '../../../core/seoulTime';
-import {HOURS_AHEAD, type Verdict} from '../../../core/verdict';
-import {LevelLabel} from '../../components/LevelLabel';
+import {weekdayOf, type Slot} from '../../../core/seoulTime';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {LoadLine} from '../../components/LoadLine';
+import {MeasuredLine} from '../../components/MeasuredLine';
 import {Text} from '../../components/Text';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {recordedText} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
-import {LEVEL_SWATCHES} from '../../lib/theme';
-import {slotText} from '../../wording/timeWords';
+import {useMeasuredHours} from '../../hooks/useMeasuredHours';
+import {useMissingDayText} from '../../hooks/useMissingDayText';
+import type {Area} from '../../lib/area';
+import {choiceOfSlot, type TimeChoice} from '../../stores/mapView';
+import {usualText} from '../../wording/crowdWords';
+import {sharedMessages} from '../../wording/sharedMessages';
+import {measuredText} from '../../wording/typicalWords';
+import {ChartKey} from './ChartKey';
+import {ChartReadout, readoutText} from './ChartReadout';
 import {ChartSection} from './ChartSection';
 import {ChartSurface} from './ChartSurface';
 import {levelRuns} from './levelRuns';
 import {TrendChart} from './TrendChart';
+import {trendHours, type TrendHour} from './trendHours';
 import {trendLayout} from './trendLayout';
+import {UsualLine} from './UsualLine';
 
 const m = defineMessages({
   title: {id: 'trend.title', defaultMessage: 'Typical for the next 12 hours'},
-  live: {id: 'trend.live', defaultMessage: 'Live level'},
+  today: {
+    id: 'trend.today',
+    defaultMessage: 'Today so far',
+    description: 'The chart’s title while there are no typical levels yet',
+  },
+  measured: {
+    id: 'trend.measured',
+    defaultMessage: 'Measured',
+    description: 'In the chart’s key: the line of the past hours’ readings',
+  },
+  usual: {
+    id: 'trend.usual',
+    defaultMessage: 'Usual',
+    description: 'In the chart’s key: the line of typical levels',
+  },
+  failed: {
+    id: 'trend.failed',
+    defaultMessage: 'Couldn’t load today’s readings.',
+  },
 });
 
-export function TrendSection({
-  areaId,
-  verdict,
-  width,
-}: {
-  areaId: string;
-  verdict: Verdict;
-  width: number;
-}) {
-  const intl = useIntl();
-  const {colors, textScale} = useTheme();
-  const {weekOf, readings, nowSlot} = useCity();
-  const [touched, setTouched] = useState<number | null>(null);
+const KEY_POINTS = [
+  {x: 3, y: 6},
+  {x: 17, y: 6},
+];
 
-  const week = weekOf(areaId);
-  const slots = Array.from({length: HOURS_AHEAD + 1}, (_, ahead) =>
-    slotAfter(nowSlot, ahead),
-  );
-  const quieterAhead =
-    verdict.kind === 'quieterLater' ? slots.indexOf(verdict.slot) : undefined;
-  const readAhead = touched ?? quieterAhead ?? 0;
-  const readSlot = slotAfter(nowSlot, readAhead);
-  const readout = `${slotText(intl, readSlot)} · ${recordedText(intl, week[readSlot], readSlot)}`;
-  const liveLevel = freshLevel(readings.get(areaId));
-  const layout = trendLayout(intl, width, textScale);
-  const title = intl.formatMessage(m.title);
+type Props = {
+  area: Area;
+  width: number;
+  quieterSlot: Slot | null;
+  readRow: Slot;
+  onRead: (rowSlot: Slot) => void;
+};
+
+function onMapOf({ahead, slot, rowSlot}: TrendHour): TimeChoice {
+  return ahead > 0 ? {day: 'next', slot} : choiceOfSlot(rowSlot);
+}
+
+export function TrendSection({
+  area,
+  width,
+  quieterSlot,
+  readRow,
+  onRead,
+}: Props) {
+  const intl = useIntl();
+  const {textScale} = useTheme();
+  const city = useCity();
+  const {measured, load} = useMeasuredHours(area.id);
+  const missing = useMissingDayText(weekdayOf(city.nowSlot), area.id);
+
+  const {hours, todayOnly} = trendHours(city, area.id, measured);
+  const readColumn = hours.findIndex(({rowSlot}) => rowSlot === readRow);
+  const hour = hours[readColumn];
+  const layout = trendLayout(intl, width, textScale, hours.length);
+  const title = intl.formatMessage(todayOnly ? m.today : m.title);
+  const holiday = hours.some(({slot, rowSlot}) => slot !== rowSlot);
+  const note = todayOnly
+    ? missing
+    : holiday && intl.formatMessage(sharedMessages.holiday);
+
+  const lines = () => [
+    ...levelRuns(
+      hours.flatMap(({slot, measured}) =>
+        measured ? {slot, text: measuredText(intl, measured.level)} : [],
+      ),
+    ),
+    ...levelRuns(
+      hours
+        .filter(({ahead}) => ahead >= 0 && !todayOnly)
+        .map(({slot, typical}) => ({
+          slot,
+          text: usualText(intl, typical?.level),
+        })),
+    ),
+  ];
 
   return (
     <ChartSection
       title={title}
       testID="trend"
-      lines={() => levelRuns(intl, week, slots)}>
-      {liveLevel && (
-        <View aria-hidden style={styles.key}>
-          <View
-            style={[
-              styles.liveDot,
-              {
-                backgroundColor: LEVEL_SWATCHES[liveLevel].fill,
-                borderColor: colors.accent,
-              },
-            ]}
-          />
-          <Text variant="detail" tone="muted">
-            {intl.formatMessage(m.live)}
-          </Text>
-        </View>
+      lines={lines}
+      intro={note && <Text variant="detail">{note}</Text>}>
+      {!todayOnly && (
+        <ChartKey
+          entries={[
+            {
+              text: intl.formatMessage(m.measured),
+              mark: <MeasuredLine points={KEY_POINTS} />,
+            },
+            {
+              text: intl.formatMessage(m.usual),
+              mark: <UsualLine points={KEY_POINTS} />,
+            },
+          ]}
+        />
       )}
       <ChartSurface
         testID="trend-chart"
         label={title}
-        value={readAhead}
-        last={HOURS_AHEAD}
+        value={hour ? readColumn : hours.findIndex(({ahead}) => ahead === 0)}
+        last={hours.length - 1}
         pageStep={3}
-        valueText={readout}
-        valueAt={layout.hoursAheadAt}
-        onChange={setTouched}>
+        valueText={readoutText(intl, hour, area)}
+        valueAt={layout.columnAt}
+        onChange={column => onRead(hours[column]?.rowSlot ?? readRow)}>
         <TrendChart
           layout={layout}
-          hours={slots.map(slot => ({slot, typical: week[slot] ?? null}))}
-          liveLevel={liveLevel}
-          quieterAhead={quieterAhead}
-          readAhead={readAhead}
+          hours={hours}
+          hatched={!todayOnly}
+          liveLevel={freshLevel(city.readings.get(area.id))}
+          quieterSlot={quieterSlot}
+          readColumn={readColumn}
         />
       </ChartSurface>
-      <LevelLabel level={week[readSlot]?.level} text={readout} />
+      <ChartReadout
+        area={area}
+        width={width}
+        read={hour && {hour, onMap: onMapOf(hour)}}
+      />
+      {(todayOnly ? load.status !== 'loaded' : load.status === 'failed') && (
+        <LoadLine load={load} failedText={intl.formatMessage(m.failed)} />
+      )}
     </ChartSection>
   );
 }
-
-const styles = StyleSheet.create({
-  key: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  liveDot: {width: 15, height: 15, borderRadius: 8, borderWidth: 2.5},
-});

@@ -1,11 +1,15 @@
 import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import Svg, {Path, Rect} from 'react-native-svg';
-import {LEVELS, scoreOf} from '../../../core/levels';
+import {isUnsteady} from '../../../core/dayShape';
+import {mayBeClosed} from '../../../core/gates';
+import {LEVELS, scoreOf, type Level} from '../../../core/levels';
 import {hourDigits} from '../../../core/seoulTime';
 import type {TypicalWeek} from '../../../core/typical';
+import type {Gate} from '../../../core/wire/areas';
 import {ChartText} from '../../components/ChartText';
 import {HatchedRect} from '../../components/HatchedRect';
+import {UnsteadyMarks} from '../../components/UnsteadyMarks';
 import {useTheme} from '../../contexts/ThemeContext';
 import {LEVEL_SWATCHES} from '../../lib/theme';
 import {weekdayName} from '../../wording/timeWords';
@@ -13,20 +17,24 @@ import {cellOf, MONDAY_FIRST, type WeekLayout} from './weekLayout';
 
 const GAP = 1.5;
 
+const shareOf = (level: Level) => 0.2 + 0.2 * scoreOf(level);
+
 export function WeekChart({
   layout,
   week,
+  gate,
   readCell,
 }: {
   layout: WeekLayout;
   week: TypicalWeek;
+  gate: Gate | null;
   readCell: number;
 }) {
   const {colors} = useTheme();
   const {x, y} = layout.cornerOf(readCell);
   return (
     <Svg width={layout.width} height={layout.height}>
-      <Cells layout={layout} week={week} />
+      <Cells layout={layout} week={week} gate={gate} />
       <Rect
         x={x - 1}
         y={y - 1}
@@ -36,6 +44,7 @@ export function WeekChart({
         fill="none"
         stroke={colors.text}
         strokeWidth={2}
+        testID="week-read"
       />
     </Svg>
   );
@@ -44,9 +53,11 @@ export function WeekChart({
 const Cells = memo(function Cells({
   layout,
   week,
+  gate,
 }: {
   layout: WeekLayout;
   week: TypicalWeek;
+  gate: Gate | null;
 }) {
   const intl = useIntl();
   const {colors} = useTheme();
@@ -71,10 +82,7 @@ const Cells = memo(function Cells({
       {LEVELS.map(level => (
         <Path
           key={level}
-          d={cellsPath(
-            slot => week[slot]?.level === level,
-            0.2 + 0.2 * scoreOf(level),
-          )}
+          d={cellsPath(slot => week[slot]?.level === level, shareOf(level))}
           fill={LEVEL_SWATCHES[level].fill}
           stroke={LEVEL_SWATCHES[level].edge}
           strokeWidth={0.4}
@@ -91,6 +99,24 @@ const Cells = memo(function Cells({
               height={height}
             />
           ),
+      )}
+      <UnsteadyMarks
+        testID="week-unsteady"
+        points={week.flatMap((typical, slot) => {
+          if (!typical || !isUnsteady(typical)) return [];
+          const {x, y} = cornerOf(cellOf(slot));
+          const top = y + height * (1 - shareOf(typical.level));
+          return {x: x + width / 2, y: top - 2};
+        })}
+      />
+      {gate && (
+        <Path
+          d={cellsPath(slot => mayBeClosed(gate, slot), 1)}
+          fill={colors.background}
+          stroke={colors.background}
+          opacity={0.7}
+          testID="week-closed"
+        />
       )}
       {MONDAY_FIRST.map((day, row) => (
         <ChartText

@@ -1,19 +1,18 @@
-import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import {HOURS_IN_WEEK, slotOf} from '../../../core/seoulTime';
-import {Button} from '../../components/Button';
-import {LevelLabel} from '../../components/LevelLabel';
-import {Text} from '../../components/Text';
+import {isUnsteady} from '../../../core/dayShape';
+import {HOURS_IN_WEEK, slotOf, type Slot} from '../../../core/seoulTime';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {UnsteadyMarks} from '../../components/UnsteadyMarks';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {mapViewActions, useMapView} from '../../stores/mapView';
-import {useSelectArea} from '../../hooks/useSelectArea';
 import type {Area} from '../../lib/area';
-import {recordedText} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
-import {slotText, weekdayName} from '../../wording/timeWords';
-import {BACK_TO_MAP} from '../../navigation/routes';
+import {choiceOfSlot} from '../../stores/mapView';
+import {usualText} from '../../wording/crowdWords';
+import {weekdayName} from '../../wording/timeWords';
+import {BestTimes} from './BestTimes';
+import {ChartKey} from './ChartKey';
+import {ChartReadout, readoutText} from './ChartReadout';
 import {ChartSection} from './ChartSection';
 import {ChartSurface} from './ChartSurface';
 import {levelRuns} from './levelRuns';
@@ -29,67 +28,82 @@ import {
 const m = defineMessages({
   title: {id: 'week.title', defaultMessage: 'Typical week'},
   recorded: {id: 'week.recorded', defaultMessage: 'Recorded, not predicted'},
-  showOnMap: {id: 'week.showOnMap', defaultMessage: 'Show {slot} on the map'},
+  unsteady: {
+    id: 'week.unsteady',
+    defaultMessage: 'Sometimes busy',
+    description: 'Marks a usually calm hour that was busy on a recorded day',
+  },
+  closed: {
+    id: 'week.closed',
+    defaultMessage: 'Faded: may be closed',
+    description: 'Explains the pale hours in a gated place’s week',
+  },
 });
 
-export function WeekSection({area, width}: {area: Area; width: number}) {
+type Props = {
+  area: Area;
+  width: number;
+  readRow: Slot;
+  onRead: (rowSlot: Slot) => void;
+};
+
+export function WeekSection({area, width, readRow, onRead}: Props) {
   const intl = useIntl();
-  const navigation = useNavigation();
   const {textScale} = useTheme();
-  const {weekOf, nowSlot} = useCity();
-  const selectArea = useSelectArea();
-  const [cell, setCell] = useState(() =>
-    cellOf(useMapView.getState().slot ?? nowSlot),
-  );
+  const week = useCity().weekOf(area.id);
   const layout = useMemo(
     () => weekLayout(intl, width, textScale),
     [intl, width, textScale],
   );
-
-  const week = weekOf(area.id);
-  const slot = slotOfCell(cell);
-  const readout = `${slotText(intl, slot)} · ${recordedText(intl, week[slot], slot)}`;
+  const hour = {slot: readRow, rowSlot: readRow, typical: week[readRow]};
   const title = intl.formatMessage(m.title);
 
   const lines = () =>
-    MONDAY_FIRST.map(
-      day =>
-        `${weekdayName(intl, day, 'long')}: ${levelRuns(
-          intl,
-          week,
-          HOURS.map(hour => slotOf(day, hour)),
-        ).join(', ')}`,
-    );
-
-  function showOnMap() {
-    mapViewActions.showSlot(slot);
-    selectArea(area);
-    navigation.dispatch(BACK_TO_MAP);
-  }
+    MONDAY_FIRST.map(day => {
+      const hours = HOURS.map(hour => slotOf(day, hour)).map(slot => ({
+        slot,
+        text: usualText(intl, week[slot]?.level),
+      }));
+      return `${weekdayName(intl, day, 'long')}: ${levelRuns(hours).join(', ')}`;
+    });
 
   return (
-    <ChartSection title={title} testID="week" lines={lines}>
-      <Text variant="detail" tone="muted">
-        {intl.formatMessage(m.recorded)}
-      </Text>
+    <ChartSection
+      title={title}
+      testID="week"
+      lines={lines}
+      intro={<BestTimes area={area} />}>
+      <ChartKey
+        entries={[
+          {text: intl.formatMessage(m.recorded)},
+          week.some(isUnsteady) && {
+            text: intl.formatMessage(m.unsteady),
+            mark: <UnsteadyMarks points={[{x: 15, y: 9}]} />,
+          },
+          area.gate && {text: intl.formatMessage(m.closed)},
+        ]}
+      />
       <ChartSurface
         testID="week-chart"
         label={title}
-        value={cell}
+        value={cellOf(readRow)}
         last={HOURS_IN_WEEK - 1}
         pageStep={6}
         upStep={-24}
-        valueText={readout}
+        valueText={readoutText(intl, hour, area)}
         valueAt={layout.cellAt}
-        onChange={setCell}>
-        <WeekChart layout={layout} week={week} readCell={cell} />
+        onChange={cell => onRead(slotOfCell(cell))}>
+        <WeekChart
+          layout={layout}
+          week={week}
+          gate={area.gate}
+          readCell={cellOf(readRow)}
+        />
       </ChartSurface>
-      <LevelLabel level={week[slot]?.level} text={readout} />
-      <Button
-        kind="secondary"
-        icon="map-outline"
-        label={intl.formatMessage(m.showOnMap, {slot: slotText(intl, slot)})}
-        onPress={showOnMap}
+      <ChartReadout
+        area={area}
+        width={width}
+        read={{hour, onMap: choiceOfSlot(readRow)}}
       />
     </ChartSection>
   );

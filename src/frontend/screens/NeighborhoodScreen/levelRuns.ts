@@ -1,24 +1,17 @@
-import type {IntlShape} from 'react-intl';
-import type {Level} from '../../../core/levels';
 import {hourLabel, hourOf, type Slot} from '../../../core/seoulTime';
-import type {TypicalWeek} from '../../../core/typical';
-import {usualText} from '../../wording/crowdWords';
 
-/** Consecutive hours of one level as phrases: "19:00–21:59 usually busy". */
+/** Consecutive hours that read alike, as phrases: "19:00–21:59 usually busy". */
 export function levelRuns(
-  intl: IntlShape,
-  week: TypicalWeek,
-  slots: readonly Slot[],
+  hours: readonly {slot: Slot; text: string}[],
 ): string[] {
-  const runs: {first: Slot; last: Slot; level: Level | undefined}[] = [];
-  for (const slot of slots) {
-    const level = week[slot]?.level;
+  const runs: {first: Slot; last: Slot; text: string}[] = [];
+  for (const {slot, text} of hours) {
     const run = runs.at(-1);
-    if (run && run.level === level) run.last = slot;
-    else runs.push({first: slot, last: slot, level});
+    if (run?.text === text) run.last = slot;
+    else runs.push({first: slot, last: slot, text});
   }
   return runs.map(
-    ({first, last, level}) =>
-      `${hourLabel(hourOf(first))}–${hourLabel(hourOf(last)).replace(':00', ':59')} ${usualText(intl, level).toLowerCase()}`,
+    ({first, last, text}) =>
+      `${hourLabel(hourOf(first))}–${hourLabel(hourOf(last)).replace(':00', ':59')} ${text.toLowerCase()}`,
   );
 }

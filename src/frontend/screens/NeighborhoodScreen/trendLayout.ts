@@ -1,15 +1,19 @@
 import type {IntlShape} from 'react-intl';
 import {LEVELS} from '../../../core/levels';
-import {HOURS_AHEAD} from '../../../core/verdict';
 import {clamp} from '../../lib/clamp';
-import {levelWord} from '../../wording/crowdWords';
+import {levelWord} from '../../../core/wording/levelWords';
 import {estimateTextWidth} from '../../lib/labelFitting';
 
-const EDGE = 12;
+const EDGE = 14;
 
 export type TrendLayout = ReturnType<typeof trendLayout>;
 
-export function trendLayout(intl: IntlShape, width: number, textScale: number) {
+export function trendLayout(
+  intl: IntlShape,
+  width: number,
+  textScale: number,
+  hourCount: number,
+) {
   // Past this the level names would leave the line no room; the text form scales in full.
   const fontSize = 12 * Math.min(textScale, 1.5);
   const left =
@@ -18,7 +22,7 @@ export function trendLayout(intl: IntlShape, width: number, textScale: number) {
         estimateTextWidth(levelWord(intl, level), fontSize),
       ),
     ) + EDGE;
-  const pitch = (width - left - EDGE) / HOURS_AHEAD;
+  const pitch = (width - left - EDGE) / (hourCount - 1);
   const rowHeight = fontSize * 2.4;
   const yOf = (score: number) => EDGE + (LEVELS.length - score) * rowHeight;
   return {
@@ -27,9 +31,9 @@ export function trendLayout(intl: IntlShape, width: number, textScale: number) {
     fontSize,
     pitch,
     labelY: yOf(1) + EDGE + fontSize,
-    xOf: (hoursAhead: number) => left + hoursAhead * pitch,
+    xOf: (column: number) => left + column * pitch,
     yOf,
-    hoursAheadAt: (x: number) =>
-      clamp(Math.round((x - left) / pitch), 0, HOURS_AHEAD),
+    columnAt: (x: number) =>
+      clamp(Math.round((x - left) / pitch), 0, hourCount - 1),
   };
 }

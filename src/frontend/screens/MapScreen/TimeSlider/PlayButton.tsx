@@ -2,37 +2,38 @@ import {useFocusEffect} from '@react-navigation/native';
 import {focusManager} from '@tanstack/react-query';
 import {memo, useCallback, useEffect} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {Slot} from '../../../../core/seoulTime';
 import {IconButton} from '../../../components/IconButton';
 import {useCity} from '../../../contexts/CityContext';
 import {useTheme} from '../../../contexts/ThemeContext';
 import {mapViewActions, useMapView} from '../../../stores/mapView';
-import {defineMessages} from '../../../wording/defineMessages';
-import {TARGET} from '../../../lib/theme';
-import {choiceAtStop, LAST_STOP, timelineOf} from './timeline';
+import {defineMessages} from '../../../../core/wording/defineMessages';
+import {choiceAfter, choiceAtStop, timelineOf} from './timeline';
 
 const m = defineMessages({
-  play: {id: 'slider.play', defaultMessage: 'Play the day'},
-  pause: {id: 'slider.pause', defaultMessage: 'Pause'},
+  play: {
+    id: 'slider.play',
+    defaultMessage: 'Play the day',
+    description: 'Starts moving the map through the hours',
+  },
+  pause: {
+    id: 'slider.pause',
+    defaultMessage: 'Pause',
+    description: 'Stops moving the map through the hours',
+  },
 });
-
-const LEFT_MARGIN = 10;
-export const PLAY_BUTTON_SPACE = LEFT_MARGIN + TARGET;
 
 const HOUR_MS = 700;
 const HOUR_MS_WITH_REDUCED_MOTION = 1400;
 
 function playNextHour(nowSlot: Slot) {
   const view = useMapView.getState();
-  const timeline = timelineOf(view, nowSlot);
-  // The last hour stays on show, and playing from there starts the day again.
-  if (view.playing && timeline.stop === LAST_STOP) mapViewActions.stopPlaying();
-  else
-    mapViewActions.playAt(
-      choiceAtStop(timeline, (timeline.stop % LAST_STOP) + 1),
-    );
+  mapViewActions.playAt(
+    view.wholeDay
+      ? choiceAtStop(timelineOf(view, nowSlot), 1)
+      : choiceAfter(view, 1, nowSlot),
+  );
 }
 
 export const PlayButton = memo(function PlayButton() {
@@ -65,11 +66,7 @@ export const PlayButton = memo(function PlayButton() {
       onPress={
         playing ? mapViewActions.stopPlaying : () => playNextHour(nowSlot)
       }
-      style={[styles.button, {backgroundColor: colors.sunken}]}
+      style={{backgroundColor: colors.sunken}}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  button: {marginLeft: LEFT_MARGIN, marginTop: 2},
 });

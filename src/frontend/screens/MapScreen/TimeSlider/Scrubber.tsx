@@ -1,71 +1,117 @@
-import {useCallback} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {defineMessages} from '../../../../core/wording/defineMessages';
 import {Adjustable} from '../../../components/Adjustable';
 import {useCity} from '../../../contexts/CityContext';
-import {mapViewActions, useMapView} from '../../../stores/mapView';
-import {defineMessages} from '../../../wording/defineMessages';
+import type {Area} from '../../../lib/area';
 import {tick} from '../../../platform/haptics';
+import {
+  mapViewActions,
+  useMapView,
+  type TimeChoice,
+} from '../../../stores/mapView';
 import type {Bars} from './bars';
 import {Bubble} from './Bubble';
-import {PLAY_BUTTON_SPACE, PlayButton} from './PlayButton';
-import {ScrubbableTrack} from './ScrubbableTrack';
-import {stopText} from './stopText';
-import {choiceAtStop, LAST_STOP, timelineOf} from './timeline';
+import {stopText, type StopText} from './stopText';
+import {ThumbMark} from './ThumbMark';
+import {choiceAfter, choiceAtStop, LAST_STOP, timelineOf} from './timeline';
+import {TrackChart} from './TrackChart';
 import type {Track} from './trackLayout';
+import {TrackNotice} from './TrackNotice';
 import {useScrub} from './useScrub';
+import {useStops} from './useStops';
+import {useThumb} from './useThumb';
+import {useTimeline} from './useTimeline';
 
-const m = defineMessages({label: {id: 'slider.label', defaultMessage: 'Time'}});
+const m = defineMessages({
+  label: {
+    id: 'slider.label',
+    defaultMessage: 'Time',
+    description: 'The name of the time slider, for screen readers',
+  },
+});
 
-export function Scrubber({track, bars}: {track: Track; bars: Bars}) {
+type Props = {
+  track: Track;
+  bars: Bars;
+  area: Area | undefined;
+  labelScale: number;
+};
+
+/** Renders when the day changes. A step renders only the bubble's text and the control's value. */
+export function Scrubber({track, bars, area, labelScale}: Props) {
   const intl = useIntl();
-  const {nowSlot} = useCity();
-  const chosenDay = useMapView(view => view.day);
-  const slot = useMapView(view => view.slot);
-  const {day, firstSlot, stop} = timelineOf({day: chosenDay, slot}, nowSlot);
-
-  const onStep = useCallback(
-    (reached: number) => {
-      mapViewActions.chooseTime(choiceAtStop({day, firstSlot}, reached));
-      tick();
-    },
-    [day, firstSlot],
+  const {nowSlot, weekLoad, readingsLoad} = useCity();
+  const day = useTimeline('day');
+  const firstSlot = useTimeline('firstSlot');
+  const stops = useStops({day, firstSlot}, bars, area);
+  const texts = useMemo(
+    () => stops.map(stop => stopText(intl, stop, {weekLoad, readingsLoad})),
+    [intl, stops, weekLoad, readingsLoad],
   );
-  const scrub = useScrub(track, stop, onStep);
+  const thumb = useThumb(track, nowSlot);
+  const gesture = useScrub(track, thumb, day !== 'next');
 
   return (
     <View>
-      <Bubble
-        bars={bars}
-        thumbX={scrub.thumbX}
-        held={scrub.held}
-        trackLeft={PLAY_BUTTON_SPACE}
-        width={track.width + PLAY_BUTTON_SPACE}
-      />
-      <View style={styles.row}>
-        <PlayButton />
-        <Adjustable
-          testID="time-slider"
-          label={intl.formatMessage(m.label)}
-          value={stop}
-          last={LAST_STOP}
-          pageStep={6}
-          valueText={stopText(intl, bars, slot, 'long')}
-          onChange={onStep}>
-          <ScrubbableTrack
-            {...scrub}
-            track={track}
-            bars={bars}
-            firstSlot={firstSlot}
-            nowSlot={nowSlot}
-            crossesMidnight={day === 'next'}
-          />
-        </Adjustable>
+      <Bubble texts={texts} thumbX={thumb.x} width={track.width} />
+      <View>
+        <TimeControl texts={texts}>
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false}>
+              <TrackChart
+                track={track}
+                stops={stops}
+                usual={bars.usual}
+                day={day}
+                firstSlot={firstSlot}
+                labelScale={labelScale}
+              />
+              <ThumbMark
+                track={track}
+                thumb={thumb}
+                underLane={area !== undefined}
+              />
+            </View>
+          </GestureDetector>
+        </TimeControl>
+        <TrackNotice stops={stops} day={day} areaId={area?.id} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
-});
+function TimeControl({
+  texts,
+  children,
+}: {
+  texts: StopText[];
+  children: ReactNode;
+}) {
+  const intl = useIntl();
+  const {nowSlot} = useCity();
+  const stop = useTimeline('stop');
+
+  function step(choiceFrom: (view: TimeChoice) => TimeChoice) {
+    const view = useMapView.getState();
+    const choice = choiceFrom(view);
+    if (choice.slot !== view.slot) tick();
+    mapViewActions.chooseTime(choice);
+  }
+
+  return (
+    <Adjustable
+      testID="time-slider"
+      label={intl.formatMessage(m.label)}
+      value={stop}
+      last={LAST_STOP}
+      pageStep={6}
+      valueText={texts[stop]?.long ?? ''}
+      onChange={to => step(view => choiceAtStop(timelineOf(view, nowSlot), to))}
+      onMove={hours => step(view => choiceAfter(view, hours, nowSlot))}>
+      {children}
+    </Adjustable>
+  );
+}

@@ -1,171 +1,152 @@
-import {useEffect, useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import Animated, {
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
 import Svg, {Line, Path, Rect} from 'react-native-svg';
 import {hourOf, type Slot} from '../../../../core/seoulTime';
 import {isNight} from '../../../../core/suggestions';
 import {ChartText} from '../../../components/ChartText';
 import {HatchedRect} from '../../../components/HatchedRect';
+import {useCity} from '../../../contexts/CityContext';
 import {useTheme} from '../../../contexts/ThemeContext';
+import type {Day} from '../../../stores/mapView';
 import {sharedMessages} from '../../../wording/sharedMessages';
-import {LEVEL_SWATCHES} from '../../../lib/theme';
 import {weekdayName} from '../../../wording/timeWords';
-import {heightOf, STACK, type Bars} from './bars';
-import {slotAtStop, STOPS} from './timeline';
+import {heightOf, type Bar} from './bars';
+import {DayMarks} from './DayMarks';
+import {TodayLine} from './TodayLine';
+import {LAST_STOP, STOPS} from './timeline';
+import {TrackBars} from './TrackBars';
 import {trackLabels} from './trackLabels';
 import {
+  barWidthAt,
   BARS_HEIGHT,
+  edgeOf,
   GROUND_Y,
+  LANE_HEIGHT,
   middleOf,
-  partPath,
+  NOW_WIDTH,
   THUMB_OVERHANG,
+  topOf,
   type Track,
 } from './trackLayout';
+import type {Stop} from './useStops';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
-const PART_COUNT = STACK.length;
 const LABEL_SIZE = 12;
-
-function trackHeight(textScale: number): number {
-  return GROUND_Y + THUMB_OVERHANG + LABEL_SIZE * 1.4 * textScale;
-}
 
 type Props = {
   track: Track;
-  bars: Bars;
+  stops: Stop[];
+  /** Marked across the bar of Now. */
+  usual: Bar | null;
+  day: Day;
   firstSlot: Slot;
-  nowSlot: Slot;
-  crossesMidnight: boolean;
+  labelScale: number;
 };
 
 export function TrackChart({
   track,
-  bars,
+  stops,
+  usual,
+  day,
   firstSlot,
-  nowSlot,
-  crossesMidnight,
+  labelScale,
 }: Props) {
   const intl = useIntl();
-  const {colors, textScale} = useTheme();
-  const {pitch, barWidth} = track;
-  const fontSize = LABEL_SIZE * textScale;
+  const {colors} = useTheme();
+  const {weekLoad, readingsLoad} = useCity();
+  const fontSize = LABEL_SIZE * labelScale;
+  const height = GROUND_Y + THUMB_OVERHANG + fontSize * 1.3;
 
-  const shown = useMemo(
-    () =>
-      STOPS.map(stop =>
-        stop === 0 ? bars.live : bars.week[slotAtStop(firstSlot, stop)],
-      ),
-    [bars, firstSlot],
-  );
-  const wanted = useMemo(
-    () => shown.flatMap(bar => bar?.parts ?? STACK.map(() => 0)),
-    [shown],
-  );
-  const heights = useSharedValue(wanted);
-  useEffect(
-    () => heights.set(withTiming(wanted, {duration: 320})),
-    [heights, wanted],
-  );
-
-  const hourAt = (stop: number) => hourOf(slotAtStop(firstSlot, stop));
-  const hours = STOPS.slice(1);
-  const midnight = crossesMidnight
-    ? hours.find(stop => hourAt(stop) === 0)
-    : undefined;
-  const nights = hours
-    .filter(stop => isNight(hourAt(stop)))
-    .map(
-      stop =>
-        `M${middleOf(track, stop) - pitch / 2} ${THUMB_OVERHANG}h${pitch}V${GROUND_Y}h${-pitch}z`,
-    );
-  const usual = bars.week[nowSlot];
-  const labels = trackLabels(track, firstSlot, crossesMidnight, fontSize, {
+  const hours = stops.slice(1);
+  const columns = (include: (stop: Stop) => boolean | undefined) =>
+    hours
+      .map((stop, hour) =>
+        include(stop)
+          ? `M${edgeOf(track, hour)} ${LANE_HEIGHT - 1}h${track.pitch}V${GROUND_Y + 1}h${-track.pitch}z`
+          : '',
+      )
+      .join('');
+  const midnight = hours.findIndex(({slot}) => hourOf(slot ?? 0) === 0);
+  // A track with no bar at all has a notice instead.
+  const hatchable = (stop: number) =>
+    stop === 0
+      ? readingsLoad.status === 'loaded'
+      : weekLoad.status === 'loaded' && hours.some(({bar}) => bar);
+  const labels = trackLabels(track, firstSlot, day === 'next', fontSize, {
     now: intl.formatMessage(sharedMessages.now),
-    weekday: day => weekdayName(intl, day),
+    weekday: weekday => weekdayName(intl, weekday),
   });
+  const usualWidth = barWidthAt(track, 0) + 4;
 
   return (
-    <Svg width={track.width} height={trackHeight(textScale)} aria-hidden>
-      <Path d={nights.join('')} fill={colors.night} testID="track-night" />
-      {midnight !== undefined && (
+    <Svg width={track.width} height={height} aria-hidden>
+      <Rect
+        x={5}
+        width={NOW_WIDTH - 10}
+        height={height}
+        rx={10}
+        fill={colors.sunken}
+      />
+      <Path
+        d={columns(({slot}) => isNight(hourOf(slot ?? 0)))}
+        fill={colors.night}
+        testID="track-night"
+      />
+      {day === 'next' && (
         <Line
-          x1={middleOf(track, midnight) - pitch / 2}
-          x2={middleOf(track, midnight) - pitch / 2}
-          y1={THUMB_OVERHANG}
+          x1={edgeOf(track, midnight)}
+          x2={edgeOf(track, midnight)}
+          y1={LANE_HEIGHT - 1}
           y2={GROUND_Y}
           stroke={colors.outline}
           testID="track-new-day"
         />
       )}
-      {STOPS.filter(stop => !shown[stop]).map(stop => (
+      {STOPS.filter(stop => !stops[stop]?.bar && hatchable(stop)).map(stop => (
         <HatchedRect
           key={stop}
-          x={middleOf(track, stop) - barWidth / 2}
-          y={GROUND_Y - BARS_HEIGHT / 2}
-          width={barWidth}
+          x={middleOf(track, stop) - barWidthAt(track, stop) / 2}
+          y={topOf(0.5)}
+          width={barWidthAt(track, stop)}
           height={BARS_HEIGHT / 2}
           testID={`track-hatched-${stop}`}
         />
       ))}
+      <TrackBars track={track} stops={stops} />
       {usual && (
-        <Rect
-          x={middleOf(track, 0) - barWidth / 2 - 1.5}
-          y={GROUND_Y - heightOf(usual) * BARS_HEIGHT}
-          width={barWidth + 3}
-          height={heightOf(usual) * BARS_HEIGHT}
-          rx={2.5}
-          fill="none"
-          stroke={colors.muted}
+        <Line
+          x1={middleOf(track, 0) - usualWidth / 2 - 6}
+          x2={middleOf(track, 0) + usualWidth / 2 + 6}
+          y1={topOf(heightOf(usual))}
+          y2={topOf(heightOf(usual))}
+          stroke={colors.text}
+          strokeDasharray="3 2"
           testID="track-usual"
         />
       )}
-      {STACK.map((level, part) => (
-        <BarParts
-          key={level}
-          track={track}
-          heights={heights}
-          part={part}
-          level={level}
-        />
-      ))}
+      <Path
+        d={columns(({closed}) => closed)}
+        fill={colors.surface}
+        opacity={0.65}
+        testID="track-closed"
+      />
+      <DayMarks track={track} hours={hours} />
+      <TodayLine track={track} hours={hours} />
+      <Path
+        d={`M${edgeOf(track, LAST_STOP) + 7} ${topOf(0.5) - 5}l4 5l-4 5`}
+        fill="none"
+        stroke={colors.outline}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
       {labels.map(({stop, text, x, strong}) => (
         <ChartText
           key={stop}
           x={x}
-          y={GROUND_Y + THUMB_OVERHANG + fontSize}
+          y={GROUND_Y + THUMB_OVERHANG + fontSize * 0.95}
           fontSize={fontSize}
           strong={strong}>
           {text}
         </ChartText>
       ))}
     </Svg>
-  );
-}
-
-type PartsProps = {
-  track: Track;
-  heights: SharedValue<number[]>;
-  part: number;
-  level: (typeof STACK)[number];
-};
-
-function BarParts({track, heights, part, level}: PartsProps) {
-  const {fill, edge} = LEVEL_SWATCHES[level];
-  const outline = useAnimatedProps(() => ({
-    d: partPath(track, heights.get(), PART_COUNT, part),
-  }));
-  return (
-    <AnimatedPath
-      animatedProps={outline}
-      fill={fill}
-      stroke={edge}
-      strokeWidth={0.4}
-      testID={`track-bars-${level}`}
-    />
   );
 }

@@ -1,78 +1,65 @@
 import {memo, useMemo} from 'react';
-import {useIntl} from 'react-intl';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Text} from '../../../components/Text';
 import {useCity} from '../../../contexts/CityContext';
 import {useTheme} from '../../../contexts/ThemeContext';
-import {defineMessages} from '../../../wording/defineMessages';
-import {dateText} from '../../../wording/timeWords';
+import {mapViewActions} from '../../../stores/mapView';
 import {cityBars, placeBars} from './bars';
-import {DayPicker} from './DayPicker';
-import {PLAY_BUTTON_SPACE} from './PlayButton';
+import {DayButton, DayRow} from './DayPicker';
+import {panelLayout, SIDE_COLUMN} from './panelLayout';
+import {PanelNote} from './PanelNote';
+import {PlayButton} from './PlayButton';
 import {Scrubber} from './Scrubber';
 import {trackOf} from './trackLayout';
 
-const m = defineMessages({
-  recordingSince: {
-    id: 'slider.recordingSince',
-    defaultMessage:
-      'Recording since {date}. Each weekday fills in once it has been recorded.',
-  },
-  justStarted: {
-    id: 'slider.justStarted',
-    defaultMessage:
-      'Recording has just begun. Each weekday fills in once it has been recorded.',
-  },
-});
-
-const WIDEST = 720;
+/** Asked only about the touches that no button has taken. */
+function stopPlayingOnTouch() {
+  mapViewActions.stopPlaying();
+  return false;
+}
 
 export const TimeSlider = memo(function TimeSlider({
   selectedId,
 }: {
   selectedId: string | undefined;
 }) {
-  const intl = useIntl();
-  const {colors} = useTheme();
-  const {areas, readings, weekOf, recordingSince} = useCity();
-  const width = Math.min(WIDEST, useWindowDimensions().width);
+  const {colors, textScale} = useTheme();
+  const city = useCity();
+  const area = city.areasById.get(selectedId ?? '');
+  const {width, days, trackWidth, labelScale} = panelLayout(
+    useWindowDimensions(),
+    textScale,
+  );
 
-  const track = useMemo(() => trackOf(width - PLAY_BUTTON_SPACE), [width]);
-  const city = useMemo(
-    () => cityBars({areas, readings, weekOf}),
-    [areas, readings, weekOf],
-  );
+  const track = useMemo(() => trackOf(trackWidth), [trackWidth]);
+  const wholeCity = useMemo(() => cityBars(city), [city]);
   const bars = useMemo(
-    () => (selectedId ? placeBars({readings, weekOf}, selectedId) : city),
-    [selectedId, readings, weekOf, city],
+    () => (area ? placeBars(city, area.id) : wholeCity),
+    [area, city, wholeCity],
   );
-  const stillFillingIn =
-    recordingSince !== undefined &&
-    areas.length > 0 &&
-    city.week.includes(null);
 
   return (
     <View
+      testID="time-panel"
+      onStartShouldSetResponder={stopPlayingOnTouch}
       style={[
         styles.panel,
         {backgroundColor: colors.surface, borderColor: colors.border},
       ]}>
       <View style={{width}}>
-        <DayPicker />
-        <Scrubber track={track} bars={bars} />
-        {stillFillingIn && (
-          <Text
-            variant="caption"
-            tone="muted"
-            maxScale={1.25}
-            style={styles.note}>
-            {recordingSince
-              ? intl.formatMessage(m.recordingSince, {
-                  date: dateText(intl, recordingSince),
-                })
-              : intl.formatMessage(m.justStarted)}
-          </Text>
-        )}
+        {days !== 'folded' && <DayRow split={days === 'split'} />}
+        <View style={[styles.row, days === 'folded' && styles.first]}>
+          <View style={[styles.side, days === 'row' && styles.besideBars]}>
+            {days === 'folded' && <DayButton />}
+            <PlayButton />
+          </View>
+          <Scrubber
+            track={track}
+            bars={bars}
+            area={area}
+            labelScale={labelScale}
+          />
+        </View>
+        {days !== 'folded' && <PanelNote cityWeek={wholeCity.week} />}
       </View>
     </View>
   );
@@ -80,5 +67,8 @@ export const TimeSlider = memo(function TimeSlider({
 
 const styles = StyleSheet.create({
   panel: {alignItems: 'center', borderTopWidth: 1, paddingBottom: 2},
-  note: {paddingHorizontal: 14, paddingBottom: 2},
+  row: {flexDirection: 'row'},
+  first: {marginTop: 3},
+  side: {...SIDE_COLUMN, justifyContent: 'flex-end'},
+  besideBars: {paddingBottom: 11},
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {hourOf} from '../../../../core/seoulTime';
-import {choiceAtStop, choiceOnDay, timelineOf} from './timeline';
+import {choiceAfter, choiceAtStop, choiceOnDay, timelineOf} from './timeline';
 import {trackLabels} from './trackLabels';
 import {middleOf, stopAt, trackOf} from './trackLayout';
 
@@ -12,11 +12,30 @@ const track = fc.integer({min: 240, max: 700}).map(trackOf);
 test('the thumb shows the chosen hour, whatever the time has become', () => {
   fc.assert(
     fc.property(day, stop, slot, slot, (day, stop, then, now) => {
-      const chosen = choiceAtStop(timelineOf({day, slot: null}, then), stop);
+      const chosen = choiceAtStop(
+        timelineOf(choiceOnDay(day, null, then), then),
+        stop,
+      );
       expect(timelineOf(chosen, then).stop).toBe(stop);
       const later = timelineOf(chosen, now);
       expect(later.stop).toBeLessThanOrEqual(24);
       expect(choiceAtStop(later, later.stop).slot).toBe(chosen.slot);
+    }),
+  );
+});
+
+test('the week is a ring of hours, and only Now ends the next 24', () => {
+  fc.assert(
+    fc.property(day, slot, slot, fc.nat(30), (day, from, now, hours) => {
+      const start = choiceOnDay(day, from, now);
+      const later = choiceAfter(start, hours, now);
+      expect(later.slot).toBe((start.slot + hours) % 168);
+      expect(timelineOf(later, now).day).toBe(later.day);
+
+      const endsOnNow = day === 'next' && timelineOf(start, now).stop <= hours;
+      expect(choiceAfter(start, -hours, now).slot).toBe(
+        endsOnNow ? null : (start.slot - hours + 168) % 168,
+      );
     }),
   );
 });

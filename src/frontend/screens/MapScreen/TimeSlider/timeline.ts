@@ -6,7 +6,13 @@ import {
   weekdayOf,
   type Slot,
 } from '../../../../core/seoulTime';
-import type {Day, TimeChoice} from '../../../stores/mapView';
+import {
+  choiceOfSlot,
+  hoursAheadIn,
+  NOW,
+  type Day,
+  type TimeChoice,
+} from '../../../stores/mapView';
 
 /** Stop 0 is Now, and stops 1 to 24 are the hours. */
 export const LAST_STOP = 24;
@@ -15,13 +21,13 @@ export const STOPS = Array.from({length: LAST_STOP + 1}, (_, stop) => stop);
 export type Timeline = {day: Day; firstSlot: Slot; stop: number};
 
 /** Where the thumb is. An hour that has left the next 24 is shown on its weekday. */
-export function timelineOf({day, slot}: TimeChoice, nowSlot: Slot): Timeline {
-  const firstSlot = day === 'next' ? slotAfter(nowSlot, 1) : slotOf(day, 0);
-  if (slot === null) return {day, firstSlot, stop: 0};
-  const stop = ((slot - firstSlot + HOURS_IN_WEEK) % HOURS_IN_WEEK) + 1;
-  return stop <= LAST_STOP
-    ? {day, firstSlot, stop}
-    : timelineOf({day: weekdayOf(slot), slot}, nowSlot);
+export function timelineOf(choice: TimeChoice, nowSlot: Slot): Timeline {
+  const {slot} = choice;
+  const ahead = hoursAheadIn(choice, nowSlot);
+  if (slot === null || ahead)
+    return {day: 'next', firstSlot: slotAfter(nowSlot, 1), stop: ahead ?? 0};
+  const day = weekdayOf(slot);
+  return {day, firstSlot: slotOf(day, 0), stop: hourOf(slot) + 1};
 }
 
 export function slotAtStop(firstSlot: Slot, stop: number): Slot {
@@ -32,7 +38,20 @@ export function choiceAtStop(
   {day, firstSlot}: Omit<Timeline, 'stop'>,
   stop: number,
 ): TimeChoice {
-  return {day, slot: stop === 0 ? null : slotAtStop(firstSlot, stop)};
+  return stop === 0 ? NOW : {day, slot: slotAtStop(firstSlot, stop)};
+}
+
+/** The week is a ring. Only the next 24 hours have an end, which is Now. */
+export function choiceAfter(
+  choice: TimeChoice,
+  hours: number,
+  nowSlot: Slot,
+): TimeChoice {
+  const timeline = timelineOf(choice, nowSlot);
+  const stop = timeline.stop + hours;
+  if (timeline.day === 'next' && stop <= LAST_STOP)
+    return choiceAtStop(timeline, Math.max(0, stop));
+  return choiceOfSlot(slotAtStop(timeline.firstSlot, stop + HOURS_IN_WEEK));
 }
 
 /** Picking a day keeps the hour; from Now, a weekday takes the current one. */
@@ -42,7 +61,7 @@ export function choiceOnDay(
   nowSlot: Slot,
 ): TimeChoice {
   if (day !== 'next') return {day, slot: slotOf(day, hourOf(slot ?? nowSlot))};
-  if (slot === null) return {day, slot};
+  if (slot === null) return NOW;
   const hoursAhead = (hourOf(slot) - hourOf(nowSlot) + 24) % 24 || 24;
   return {day, slot: slotAfter(nowSlot, hoursAhead)};
 }

@@ -1,38 +1,48 @@
 import {clamp} from '../../../lib/clamp';
+import {TARGET} from '../../../lib/theme';
 import {LAST_STOP} from './timeline';
 
-export const BARS_HEIGHT = 44;
-/** Room above and below the bars for the thumb. */
+/** Above the bars, for the calm windows and the peak. */
+export const LANE_HEIGHT = 16;
+export const BARS_HEIGHT = 34;
+export const GROUND_Y = LANE_HEIGHT + BARS_HEIGHT;
+/** How far the thumb reaches below the bars. */
 export const THUMB_OVERHANG = 4;
-export const GROUND_Y = THUMB_OVERHANG + BARS_HEIGHT;
-
-const LEFT_PADDING = 8;
+/** Now is a button's width, set apart from the recorded hours. */
+export const NOW_WIDTH = TARGET;
 /** Keeps the last hour out of the system's back-gesture strip. */
 const RIGHT_PADDING = 20;
-/** Sets Now apart from the recorded hours. */
-const GAP_AFTER_NOW = 8;
 
 export type Track = {width: number; pitch: number; barWidth: number};
 
 export function trackOf(width: number): Track {
-  const pitch =
-    (width - LEFT_PADDING - RIGHT_PADDING - GAP_AFTER_NOW) / (LAST_STOP + 1);
+  const pitch = (width - NOW_WIDTH - RIGHT_PADDING) / LAST_STOP;
   return {width, pitch, barWidth: pitch * 0.78};
 }
 
 export function middleOf({pitch}: Track, stop: number): number {
   'worklet';
-  return LEFT_PADDING + (stop + 0.5) * pitch + (stop > 0 ? GAP_AFTER_NOW : 0);
+  return stop === 0 ? NOW_WIDTH / 2 : NOW_WIDTH + (stop - 0.5) * pitch;
 }
 
-export function stopAt(track: Track, x: number): number {
+/** Where an hour's column begins. The first is hour 0, and 24 gives the track's end. */
+export function edgeOf({pitch}: Track, hour: number): number {
+  return NOW_WIDTH + hour * pitch;
+}
+
+export function stopAt({pitch}: Track, x: number): number {
   'worklet';
-  if (x < (middleOf(track, 0) + middleOf(track, 1)) / 2) return 0;
-  return clamp(
-    1 + Math.round((x - middleOf(track, 1)) / track.pitch),
-    1,
-    LAST_STOP,
-  );
+  return clamp(1 + Math.floor((x - NOW_WIDTH) / pitch), 0, LAST_STOP);
+}
+
+export function barWidthAt({barWidth}: Track, stop: number): number {
+  'worklet';
+  return stop === 0 ? Math.max(14, barWidth) : barWidth;
+}
+
+/** The height at which a share of a full bar ends. */
+export function topOf(share: number): number {
+  return GROUND_Y - share * BARS_HEIGHT;
 }
 
 /** One part of every bar as one path. `heights` holds each stop's parts in turn. */
@@ -43,7 +53,6 @@ export function partPath(
   part: number,
 ): string {
   'worklet';
-  const width = track.barWidth;
   let path = '';
   for (let stop = 0; stop <= LAST_STOP; stop++) {
     let below = 0;
@@ -58,6 +67,7 @@ export function partPath(
     if (height < 0.1) continue;
     // Only the top of a stack is rounded.
     const r = above < 0.5 ? Math.min(2.5, height) : 0;
+    const width = barWidthAt(track, stop);
     const left = middleOf(track, stop) - width / 2;
     path += `M${left} ${GROUND_Y - below}v${r - height}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}v${height - r}z`;
   }

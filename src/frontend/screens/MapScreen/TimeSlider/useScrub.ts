@@ -1,41 +1,80 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
-import {useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {mapViewActions} from '../../../stores/mapView';
 import {clamp} from '../../../lib/clamp';
-import {LAST_STOP} from './timeline';
+import {tick} from '../../../platform/haptics';
+import {
+  mapViewActions,
+  useMapView,
+  type TimeChoice,
+} from '../../../stores/mapView';
+import {choiceAfter, choiceAtStop, LAST_STOP, timelineOf} from './timeline';
 import {middleOf, stopAt, type Track} from './trackLayout';
+import type {Thumb} from './useThumb';
 
-const SNAP = {duration: 120};
-const {stopPlaying} = mapViewActions;
+const RUN_AFTER_MS = 800;
+const RUN_HOUR_MS = 220;
+/** While the hours run, a finger may tremble by this many bars without taking the thumb back. */
+const RUN_SLACK = 2;
+
+function dragTo(choice: TimeChoice) {
+  if (choice.slot !== useMapView.getState().slot) tick();
+  mapViewActions.dragTo(choice);
+}
 
 /** The thumb follows the finger on the UI thread; JavaScript hears only of each new stop. */
 export function useScrub(
   track: Track,
-  stop: number,
-  onStep: (stop: number) => void,
+  {x: thumbX, held, running, settle, currentSlot}: Thumb,
+  onWeekday: boolean,
 ) {
-  const thumbX = useSharedValue(middleOf(track, stop));
-  const thumbStop = useSharedValue(stop);
-  const held = useSharedValue(false);
+  const fingerStop = useSharedValue(-1);
+  /** -1 or 1 while the finger is at that end. */
+  const end = useSharedValue(0);
+  /** A drag along a weekday stops at its first hour, so that overshooting does not lose the day. */
+  const firstStop = useSharedValue(0);
+  const runTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(runTimer.current), []);
 
-  // Keys, play, the day picker and links move the thumb too.
-  useEffect(() => {
-    if (held.get()) return;
-    thumbStop.set(stop);
-    thumbX.set(withTiming(middleOf(track, stop), SNAP));
-  }, [track, stop, held, thumbStop, thumbX]);
+  return useMemo(() => {
+    const reach = (stop: number) =>
+      dragTo(
+        choiceAtStop(timelineOf(useMapView.getState(), currentSlot()), stop),
+      );
 
-  const gesture = useMemo(() => {
+    const runOn = (hours: number, wait = RUN_AFTER_MS) => {
+      clearTimeout(runTimer.current);
+      if (hours === 0) return;
+      runTimer.current = setTimeout(() => {
+        running.set(true);
+        dragTo(choiceAfter(useMapView.getState(), hours, currentSlot()));
+        runOn(hours, RUN_HOUR_MS);
+      }, wait);
+    };
+
     const follow = (x: number) => {
       'worklet';
-      thumbX.set(clamp(x, middleOf(track, 0), middleOf(track, LAST_STOP)));
-      const reached = stopAt(track, x);
-      if (reached === thumbStop.get()) return;
-      thumbStop.set(reached);
-      scheduleOnRN(onStep, reached);
+      const first = middleOf(track, firstStop.get());
+      const last = middleOf(track, LAST_STOP);
+      const slack = running.get() ? RUN_SLACK * track.pitch : 1;
+      const back = firstStop.get() > 0 && x <= first + slack;
+      const atEnd = x >= last - slack ? 1 : back ? -1 : 0;
+      if (atEnd !== end.get()) {
+        end.set(atEnd);
+        running.set(false);
+        scheduleOnRN(runOn, atEnd);
+      }
+      if (running.get()) return fingerStop.set(-1);
+
+      const within = clamp(x, first, last);
+      thumbX.set(within);
+      const stop = stopAt(track, within);
+      if (stop === fingerStop.get()) return;
+      fingerStop.set(stop);
+      scheduleOnRN(reach, stop);
     };
+
     return (
       Gesture.Pan()
         .withTestId('scrub')
@@ -44,18 +83,33 @@ export function useScrub(
         .shouldCancelWhenOutside(false)
         .onBegin(({x}) => {
           held.set(true);
-          scheduleOnRN(stopPlaying);
+          fingerStop.set(-1);
+          firstStop.set(onWeekday && stopAt(track, x) > 0 ? 1 : 0);
           follow(x);
         })
         .onStart(({x}) => follow(x))
         .onUpdate(({x}) => follow(x))
         // Also runs when the system cancels the touch.
-        .onFinalize(() => {
+        .onFinalize(({x}, lifted) => {
+          if (lifted && !running.get() && stopAt(track, x) === 0)
+            scheduleOnRN(reach, 0);
           held.set(false);
-          thumbX.set(withTiming(middleOf(track, thumbStop.get()), SNAP));
+          running.set(false);
+          end.set(0);
+          scheduleOnRN(runOn, 0);
+          scheduleOnRN(settle);
         })
     );
-  }, [track, onStep, held, thumbStop, thumbX]);
-
-  return {gesture, thumbX, held};
+  }, [
+    track,
+    currentSlot,
+    onWeekday,
+    settle,
+    thumbX,
+    held,
+    running,
+    fingerStop,
+    firstStop,
+    end,
+  ]);
 }
