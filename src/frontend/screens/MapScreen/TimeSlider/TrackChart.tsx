@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import Svg, {Line, Path, Rect} from 'react-native-svg';
+import Svg, {G, Line, Path, Rect} from 'react-native-svg';
 import {hourOf, type Slot} from '../../../../core/seoulTime';
 import {isNight} from '../../../../core/suggestions';
 import {ChartText} from '../../../components/ChartText';
@@ -137,16 +137,18 @@ export function TrackChart({
         strokeWidth={1.5}
         strokeLinecap="round"
       />
-      {labels.map(({stop, text, x, strong}) => (
-        <ChartText
-          key={stop}
-          x={x}
-          y={GROUND_Y + THUMB_OVERHANG + fontSize * 0.95}
-          fontSize={fontSize}
-          strong={strong}>
-          {text}
-        </ChartText>
-      ))}
+      <G testID="track-labels">
+        {labels.map(({stop, text, x, strong}) => (
+          <ChartText
+            key={stop}
+            x={x}
+            y={GROUND_Y + THUMB_OVERHANG + fontSize * 0.95}
+            fontSize={fontSize}
+            strong={strong}>
+            {text}
+          </ChartText>
+        ))}
+      </G>
     </Svg>
   );
 }
