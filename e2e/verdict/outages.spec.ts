@@ -77,7 +77,7 @@ test('a typical week that hangs and then fails is never shown as too little data
 
   await page.route(/\/patterns$/, route => route.fulfill({status: 503}));
   await Promise.allSettled(held.map(route => route.fulfill({status: 503})));
-  await expect(app.button('Retry')).toBeVisible();
+  await expect(page.getByTestId('track-load')).toContainText('Retry');
   await app.open(`/?place=${HONGDAE}&day=5&hour=19`);
   await expect(app.strip).toContainText('Couldn’t load');
   await expect(page.getByText(/not enough data/i)).toHaveCount(0);

@@ -43,6 +43,7 @@ for (const [source, options] of Object.entries(sources)) {
       await expect(
         page.getByTestId('verdict-alarm').getByTestId('verdict'),
       ).toHaveText('Unusually crowded now');
+      await expect(page.getByTestId(`unusual-${YEOUIDO_PARK}`)).toBeAttached();
       await expect(app.card.getByTestId('crowd-trend')).toHaveText('Rising');
 
       await app.button('Unusually crowded now').click();
@@ -64,9 +65,9 @@ for (const [source, options] of Object.entries(sources)) {
 
 test('the sample shows a newcomer one unusual crowd', async ({app, page}) => {
   await app.openMap();
-  const rings = page.locator('[data-testid^="ring-"]');
+  const rings = page.getByTestId(/^unusual-POI\d+$/);
   await expect(rings).toHaveCount(1);
-  const id = (await rings.getAttribute('data-testid')).slice('ring-'.length);
+  const id = (await rings.getAttribute('data-testid')).slice('unusual-'.length);
   await app.open(`/place/${id}`);
   await expect(page.getByTestId('place-verdict')).toHaveText(
     /^Unusually (busy|crowded) now$/,

@@ -139,9 +139,9 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   card: {flexGrow: 1},
-  aside: {paddingVertical: 6, borderRadius: 10},
+  aside: {paddingVertical: 5, borderRadius: 10},
   // Drawn slimmer than its target, which reaches over the lines of text beside it.
-  slimTarget: {marginVertical: -8, paddingVertical: 8},
+  slimTarget: {marginVertical: -9.5, paddingVertical: 9.5},
   page: {gap: 10, paddingHorizontal: 14, paddingVertical: 12},
   texts: {flex: 1},
 });

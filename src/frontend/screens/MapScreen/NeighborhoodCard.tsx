@@ -94,13 +94,15 @@ function useOpenDetails({id}: Area) {
 function AtNow({area, maxScale}: Props) {
   return (
     <>
-      <VerdictPanel
-        area={area}
-        rank="card"
-        maxScale={maxScale}
-        onPress={useOpenDetails(area)}
-      />
-      <ReadingDetails areaId={area.id} />
+      <View style={[styles.answer, styles.spaced]}>
+        <VerdictPanel
+          area={area}
+          rank="card"
+          maxScale={maxScale}
+          onPress={useOpenDetails(area)}
+        />
+        <ReadingDetails areaId={area.id} />
+      </View>
       <Actions area={area} onShare={useShareArea(area).shareVerdict} />
     </>
   );
@@ -177,8 +179,11 @@ const styles = StyleSheet.create({
     marginBottom: -2,
   },
   title: {flex: 1, paddingVertical: 2},
-  body: {paddingBottom: 3},
-  rows: {gap: 5, paddingHorizontal: 12},
-  actions: {marginTop: -4, marginBottom: -2},
+  body: {paddingBottom: 2},
+  rows: {paddingHorizontal: 12},
+  // As tall on Now as off it, so that the map holds still as a scrub begins.
+  answer: {minHeight: 92, justifyContent: 'space-between', gap: 2},
+  spaced: {gap: 5},
+  actions: {marginTop: 1, marginBottom: -2},
   details: {flexGrow: 1, maxWidth: '100%'},
 });

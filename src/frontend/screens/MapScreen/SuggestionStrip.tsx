@@ -104,7 +104,7 @@ const Suggestions = memo(function Suggestions({form}: {form: StripForm}) {
 
 const styles = StyleSheet.create({
   titled: {paddingTop: 8, paddingBottom: 6, gap: 2},
-  slim: {flexDirection: 'row', alignItems: 'center', paddingVertical: 4},
+  slim: {flexDirection: 'row', alignItems: 'center', paddingVertical: 3},
   inset: {paddingHorizontal: 14},
   titleBeside: {maxWidth: 88, paddingLeft: 14, paddingRight: 6, flexShrink: 0},
   empty: {flexShrink: 1, minHeight: TARGET, justifyContent: 'center'},

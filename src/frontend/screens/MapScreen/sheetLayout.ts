@@ -6,7 +6,7 @@ const MAP_SHARE_OF_WINDOW = 0.4;
 const LEAST_MAP_IN_SIGHT = 24;
 const GAPS = 12;
 /** At normal text size: a card with all its rows, one whose lines wrap too, and one with its name and verdict. */
-const WHOLE_CARD = 245;
+const WHOLE_CARD = 234;
 const WRAPPED_CARD = 290;
 const CARD_HEAD = 104;
 /** A card on a short screen keeps its verdict in sight by growing it no further. */
@@ -18,7 +18,7 @@ export type StripForm = 'list' | 'row' | 'slim';
 const STRIP_HEIGHTS: Record<StripForm, (textScale: number) => number> = {
   list: textScale => 200 * textScale,
   row: textScale => 34 + 52 * textScale,
-  slim: textScale => 24 + 36 * Math.min(textScale, SLIM_STRIP_SCALE),
+  slim: textScale => 20 + 36 * Math.min(textScale, SLIM_STRIP_SCALE),
 };
 export const SLIM_STRIP_SCALE = 1.25;
 
