@@ -12,7 +12,7 @@ import {
 import {NeighborhoodSchema} from '../../core/wire/areas';
 import {OperatorError, reasonOf} from '../errors';
 import {AREA_CODE} from './areaCode';
-import {roundDegrees} from './flatMetres';
+import {roundDegrees} from '../../core/flatMetres';
 
 export const WHERE_TO_GET_BOUNDARIES =
   'Download the zip of area boundaries (서울시 주요 장소 영역) from dataset OA-21778 at https://data.seoul.go.kr and set AREAS_FILE to it, still zipped.';

@@ -1,11 +1,17 @@
 import {area} from '@turf/area';
-import {boundsOf, partsOf, type LatLng} from '../../core/geometry';
+import {
+  boxGap,
+  depthIn,
+  outlineOf,
+  toPosition,
+  type Outline,
+  type Point,
+} from '../../core/flatMetres';
+import type {LatLng} from '../../core/geometry';
 import type {Boundary} from './boundaryFile';
-import {toMetres, toPosition, type Point} from './flatMetres';
 
 export type PlacedBoundary = Boundary & {areaM2: number; centroid: LatLng};
 
-type Outline = {rings: Point[][]; low: Point; high: Point};
 type Placed = Outline & {dot: Point};
 
 /** With less room than this, what shows of an area is a sliver between its neighbours. */
@@ -20,47 +26,11 @@ const CLEARLY_BETTER = 1.15;
 const apart = (a: Point, b: Point) =>
   Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2);
 
-function outlineOf({shape}: Boundary): Outline {
-  const {west, south, east, north} = boundsOf(shape);
-  return {
-    rings: partsOf(shape).flatMap(rings =>
-      rings.map(ring => ring.map(toMetres)),
-    ),
-    low: toMetres([west, south]),
-    high: toMetres([east, north]),
-  };
-}
-
 const mayOverlap = (a: Outline, b: Outline) =>
   a.low[0] < b.high[0] &&
   b.low[0] < a.high[0] &&
   a.low[1] < b.high[1] &&
   b.low[1] < a.high[1];
-
-const boxWithin = (metres: number, [x, y]: Point, {low, high}: Outline) =>
-  Math.max(low[0] - x, x - high[0], low[1] - y, y - high[1]) < metres;
-
-/** Metres to the nearest edge, negative outside. Turf's is too slow to ask this often. */
-function depthIn({rings}: Outline, [x, y]: Point): number {
-  let inside = false;
-  let nearestSquared = Infinity;
-  for (const ring of rings) {
-    for (let index = 1; index < ring.length; index++) {
-      const from = ring[index - 1]!;
-      const to = ring[index]!;
-      const dx = to[0] - from[0];
-      const dy = to[1] - from[1];
-      const px = x - from[0];
-      const py = y - from[1];
-      if (from[1] > y !== to[1] > y && px < (dx * py) / dy) inside = !inside;
-      const along = (px * dx + py * dy) / (dx * dx + dy * dy || 1);
-      const share = along < 0 ? 0 : along > 1 ? 1 : along;
-      const squared = (px - share * dx) ** 2 + (py - share * dy) ** 2;
-      if (squared < nearestSquared) nearestSquared = squared;
-    }
-  }
-  return Math.sqrt(nearestSquared) * (inside ? 1 : -1);
-}
 
 /** Quarters the outline's box again and again, dropping each cell that cannot hold a better spot. */
 function bestSpot(
@@ -102,7 +72,7 @@ function dotFor(outline: Outline, above: Placed[], avoided = above): Point {
     for (const {dot} of above)
       least = Math.min(least, apart(dot, at) / DOT_SPACING);
     for (const other of avoided) {
-      if (least > 0 && boxWithin(least, at, other))
+      if (least > 0 && boxGap(other, at) < least)
         least = Math.min(least, -depthIn(other, at));
     }
     return least;
@@ -121,7 +91,7 @@ export function withCentroids(boundaries: Boundary[]): PlacedBoundary[] {
     .map(boundary => ({...boundary, areaM2: Math.round(area(boundary.shape))}))
     .sort((a, b) => a.areaM2 - b.areaM2)
     .map(boundary => {
-      const outline = outlineOf(boundary);
+      const outline = outlineOf(boundary.shape);
       const above = placed.filter(other => mayOverlap(other, outline));
       const dot = dotFor(outline, above);
       placed.push({...outline, dot});

@@ -1,6 +1,6 @@
 import type {Boundary} from './boundaryFile';
 import type {AreaFact} from './facts';
-import {toMetres, toPosition} from './flatMetres';
+import {toMetres, toPosition} from '../../core/flatMetres';
 
 const CORNERS = 40;
 

@@ -1,88 +1,67 @@
-import {REGIONS} from '../../core/regions';
-import {searchKey} from '../../core/search';
-import type {FoundPlace as Place} from '../../core/wire/places';
+import {areaIndexOf} from '../../core/placeSearch/areaIndex';
+import {
+  foundPlaceOf,
+  MAX_FOUND_PLACES,
+  siteIndexOf,
+} from '../../core/placeSearch/foundPlaces';
+import type {SearchIndex} from '../../core/placeSearch/searchIndex';
+import {searchPlaces} from '../../core/placeSearch/searchPlaces';
+import {REGIONS, type Region} from '../../core/regions';
+import type {Neighborhood} from '../../core/wire/areas';
+import type {FoundPlace} from '../../core/wire/places';
 import type {Areas} from '../areas/loadAreas';
 import type {ForecastStore} from '../forecasts/forecastStore';
+import type {ForecastSite} from '../forecasts/joinSites';
 
-const MAX_RESULTS = 30;
-
-type Entry = {place: Place; names: string[]; everything: string};
-
-function entryOf(place: Place, ...moreTerms: string[]): Entry {
-  const names = [place.name, place.nameKo].map(searchKey);
-  const around = [place.locality, place.localityKo, ...moreTerms];
+function placeOf({id, name, place}: ForecastSite, region: Region): FoundPlace {
+  const {lat, lng} = place ?? region;
   return {
-    place,
-    names,
-    everything: [...names, ...around.map(searchKey)].join(' '),
+    kind: 'site',
+    refId: id,
+    name,
+    nameKo: name,
+    locality: region.name,
+    localityKo: region.nameKo,
+    regionCode: region.code,
+    lat,
+    lng,
+    rough: !place,
+    foundBy: null,
   };
 }
 
-function indexOf(areas: Areas, forecasts: ForecastStore): Entry[] {
-  const neighborhoods = [...areas.values()].map(area =>
-    entryOf({
-      kind: 'neighborhood',
-      refId: area.id,
-      name: area.name,
-      nameKo: area.nameKo,
-      locality: area.district,
-      localityKo: area.districtKo,
-      regionCode: null,
-      rough: false,
-      foundBy: null,
-      ...area.centroid,
-    }),
-  );
-  const sites = REGIONS.flatMap(region =>
-    forecasts.sitesOf(region.code).flatMap(({id, name, place}) => {
-      if (!place) return [];
-      const site: Place = {
-        kind: 'site',
-        refId: id,
-        name,
-        nameKo: name,
-        locality: region.name,
-        localityKo: region.nameKo,
-        regionCode: region.code,
-        rough: false,
-        foundBy: null,
-        ...place,
-      };
-      return entryOf(site, region.province, region.provinceKo);
-    }),
-  );
-  return [...neighborhoods, ...sites];
-}
+export function createPlaceSearch(
+  areas: Areas,
+  forecasts: Pick<ForecastStore, 'sitesOf'>,
+) {
+  const areaIndex = areaIndexOf([...areas.values()]);
+  // One index a region, so that a region's new forecast rebuilds only its own.
+  const siteIndexes = new WeakMap<ForecastSite[], SearchIndex<FoundPlace>>();
 
-/** The whole name, then its start, then a part of it, then words of the name and locality. */
-function rankOf({names}: Entry, key: string) {
-  if (names.includes(key)) return 0;
-  if (names.some(name => name.startsWith(key))) return 1;
-  return names.some(name => name.includes(key)) ? 2 : 3;
-}
-
-export function createPlaceSearch(areas: Areas, forecasts: ForecastStore) {
-  let index = {version: -1, entries: [] as Entry[]};
-
-  /** Called ahead of searches too, so that none has to wait for the index. */
-  function refresh() {
-    const version = forecasts.version();
-    if (index.version === version) return;
-    index = {version, entries: indexOf(areas, forecasts)};
+  function currentSiteIndexes() {
+    return REGIONS.flatMap(region => {
+      const sites = forecasts.sitesOf(region.code);
+      if (sites.length === 0) return [];
+      const index =
+        siteIndexes.get(sites) ??
+        siteIndexOf(sites.map(site => placeOf(site, region)));
+      siteIndexes.set(sites, index);
+      return [index];
+    });
   }
 
-  function search(query: string): Place[] {
-    refresh();
-    const words = query.split(/\s+/).map(searchKey).filter(Boolean);
-    if (words.length === 0) return [];
-    const key = words.join('');
-    return index.entries
-      .filter(entry => words.every(word => entry.everything.includes(word)))
-      .map(entry => ({place: entry.place, rank: rankOf(entry, key)}))
-      .sort((a, b) => a.rank - b.rank)
-      .slice(0, MAX_RESULTS)
-      .map(({place}) => place);
-  }
+  return {
+    /** Called ahead of searches, so that none has to wait for an index. */
+    refresh: () => void currentSiteIndexes(),
 
-  return {refresh, search};
+    search: (query: string, withRough: boolean): FoundPlace[] =>
+      searchPlaces<Neighborhood | FoundPlace>(
+        [areaIndex, ...currentSiteIndexes()],
+        query,
+        {
+          limit: MAX_FOUND_PLACES,
+          keep: place => withRough || !('rough' in place && place.rough),
+        },
+      ).map(foundPlaceOf),
+  };
 }

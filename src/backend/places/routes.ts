@@ -7,6 +7,8 @@ export function placeRoutes(router: Router, {places}: Services) {
   router.read(
     API.places,
     ({query}) =>
-      new PreparedReply(places.search(query.q), {sharedSeconds: 300}),
+      new PreparedReply(places.search(query.q, query.rough === 'true'), {
+        sharedSeconds: 300,
+      }),
   );
 }

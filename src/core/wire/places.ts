@@ -12,6 +12,8 @@ const FoundBySchema = v.object({
   name: v.string(),
   nameKo: v.string(),
   relation: v.picklist(['alias', 'in', 'near']),
+  /** From a station to the edge of an area that it is near. */
+  km: v.nullable(v.number()),
 });
 export type FoundBy = v.InferOutput<typeof FoundBySchema>;
 

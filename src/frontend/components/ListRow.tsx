@@ -7,14 +7,25 @@ import {Touchable} from './Touchable';
 
 type Props = {
   title: string;
+  /** A line between the title and the subtitle, such as another name. */
+  note?: string;
   subtitle?: string;
+  muted?: boolean;
   onPress?: () => void;
   testID?: string;
   children?: ReactNode;
 };
 
 /** The children sit to the right, and drop below when the text needs the room. */
-export function ListRow({title, subtitle, onPress, testID, children}: Props) {
+export function ListRow({
+  title,
+  note,
+  subtitle,
+  muted,
+  onPress,
+  testID,
+  children,
+}: Props) {
   const {colors, textScale} = useTheme();
   const Row = onPress ? Touchable : View;
   return (
@@ -23,11 +34,14 @@ export function ListRow({title, subtitle, onPress, testID, children}: Props) {
       testID={testID}
       style={[styles.row, {borderColor: colors.border}]}>
       <View style={[styles.texts, {flexBasis: 150 * textScale}]}>
-        <Text>{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="detail" tone="muted">
-            {subtitle}
-          </Text>
+        <Text tone={muted ? 'muted' : 'text'}>{title}</Text>
+        {[note, subtitle].map(
+          (line, index) =>
+            line !== undefined && (
+              <Text key={index} variant="detail" tone="muted">
+                {line}
+              </Text>
+            ),
         )}
       </View>
       {children}

@@ -1,16 +1,17 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {useRef} from 'react';
+import {FlatList, type FlatListProps} from 'react-native';
 import {MAX_QUERY_LENGTH} from '../../core/wire/outings';
 import {Page} from './Page';
 import {TextField} from './TextField';
 
-type Props<Item> = FlashListProps<Item> & {
+type Props<Item> = FlatListProps<Item> & {
   label: string;
   query: string;
   onQuery: (query: string) => void;
   onSubmit?: () => void;
 };
 
-/** A search field in the header, over its results. */
+/** A search field over its results. Not on FlashList, which throws when a key removes a row that it is measuring. */
 export function SearchPage<Item>({
   label,
   query,
@@ -18,6 +19,7 @@ export function SearchPage<Item>({
   onSubmit,
   ...list
 }: Props<Item>) {
+  const results = useRef<FlatList<Item>>(null);
   return (
     <Page
       stacked
@@ -26,16 +28,22 @@ export function SearchPage<Item>({
           autoFocus
           label={label}
           placeholder={label}
+          autoCapitalize="none"
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}
           value={query}
-          onChangeText={onQuery}
+          onChangeText={typed => {
+            onQuery(typed);
+            results.current?.scrollToOffset({offset: 0, animated: false});
+          }}
           onSubmitEditing={onSubmit}
         />
       }>
-      <FlashList
+      <FlatList
+        ref={results}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
+        initialNumToRender={12}
+        windowSize={5}
         {...list}
       />
     </Page>

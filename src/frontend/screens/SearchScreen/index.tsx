@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {distanceKm} from '../../../core/geometry';
 import {AwaitingAreas} from '../../components/city/AwaitingAreas';
 import {ListRow} from '../../components/ListRow';
 import {FeedNotices} from '../../components/city/FeedNotices';
@@ -9,17 +10,25 @@ import {CurrentLevel} from '../../components/city/CurrentLevel';
 import {SearchPage} from '../../components/SearchPage';
 import {useCity} from '../../contexts/CityContext';
 import {useSelectArea} from '../../hooks/useSelectArea';
+import {useUserPosition} from '../../hooks/useUserPosition';
 import type {Area} from '../../lib/area';
 import {defineMessages} from '../../wording/defineMessages';
-import {nameOf, subtitleOf} from '../../wording/placeNames';
+import {distanceText} from '../../wording/distanceWords';
+import {foundAreaText} from '../../wording/foundWords';
+import {categoryWord, inLanguage} from '../../wording/placeNames';
 import {BACK_TO_MAP} from '../../navigation/routes';
-import {matchingAreas} from './matchingAreas';
+import {useListedAreas} from './useListedAreas';
 
 const m = defineMessages({
-  label: {id: 'search.label', defaultMessage: 'Neighborhood or district'},
+  label: {
+    id: 'search.label',
+    defaultMessage: 'Place or station',
+    description: 'In the empty search field',
+  },
   nothing: {
     id: 'search.nothing',
-    defaultMessage: 'No neighborhood matches. Try its Korean or English name.',
+    defaultMessage:
+      'No neighborhood matches. Try a landmark or a subway station near it.',
   },
 });
 
@@ -29,10 +38,8 @@ export function SearchScreen() {
   const {areas} = useCity();
   const selectArea = useSelectArea();
   const [query, setQuery] = useState('');
-  const found = useMemo(
-    () => matchingAreas(areas, query, area => nameOf(intl, area)),
-    [areas, query, intl],
-  );
+  const {position} = useUserPosition();
+  const found = useListedAreas(query, position);
 
   function showOnMap(area: Area | undefined) {
     if (!area) return;
@@ -45,10 +52,9 @@ export function SearchScreen() {
       label={intl.formatMessage(m.label)}
       query={query}
       onQuery={setQuery}
-      onSubmit={() => query.trim() && showOnMap(found[0])}
+      onSubmit={() => query.trim() && showOnMap(found[0]?.place)}
       data={found}
-      keyExtractor={area => area.id}
-
+      keyExtractor={({place}) => place.id}
       ListHeaderComponent={FeedNotices}
       ListEmptyComponent={
         areas.length ? (
@@ -57,10 +63,17 @@ export function SearchScreen() {
           AwaitingAreas
         )
       }
-      renderItem={({item: area}) => (
+      renderItem={({item: {place: area, foundBy}}) => (
         <ListRow
-          title={nameOf(intl, area)}
-          subtitle={subtitleOf(intl, area)}
+          {...foundAreaText(intl, area, foundBy)}
+          subtitle={[
+            categoryWord(intl, area.category),
+            position
+              ? distanceText(intl, distanceKm(position, area.centroid))
+              : inLanguage(intl, area.district, area.districtKo),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           testID="search-result"
           onPress={() => showOnMap(area)}>
           <CurrentLevel areaId={area.id} />
