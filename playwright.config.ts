@@ -18,6 +18,8 @@ export default defineConfig({
     locale: 'en-US',
     // Nowhere near Seoul, so that a time in the phone's zone would show.
     timezoneId: 'America/Los_Angeles',
+    // A worker's requests would pass by `page.route`. The offline stories allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
   },
 });

@@ -74,6 +74,9 @@ try {
   });
   const script = /<script src="([^"]+)"/.exec(await page.text())?.[1];
   assert((await fetch(`${url}${script}`)).ok);
+  assert.match(await (await fetch(`${url}/privacy`)).text(), /Privacy policy/);
+  const worker = await (await fetch(`${url}/sw.js`)).text();
+  assert(script && worker.includes(script.slice(1)));
   assert.match(await (await fetch(`${url}/snapshots`)).text(), /POI007/);
 } finally {
   server.kill();

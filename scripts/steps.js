@@ -4,10 +4,11 @@ import {join} from 'node:path';
 import {promisify} from 'node:util';
 import {brotliCompress, gzip} from 'node:zlib';
 import {ROOT, run} from './run.js';
+import {writeServiceWorker} from './serviceWorker.js';
 import {whenOutOfDate} from './whenOutOfDate.js';
 
 const SHARED_INPUTS = ['package-lock.json', 'src/core', 'scripts/steps.js'];
-const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|otf|ico)$/;
+const COMPRESSIBLE = /\.(html|js|css|json|svg|ico)$/;
 
 export function install() {
   return whenOutOfDate('node_modules/.installed', ['package-lock.json'], () => {
@@ -55,7 +56,12 @@ async function precompress(folder) {
 }
 
 export function buildWeb() {
-  const inputs = [...SHARED_INPUTS, 'src/frontend', 'messages'];
+  const inputs = [
+    ...SHARED_INPUTS,
+    'scripts/serviceWorker.js',
+    'src/frontend',
+    'messages',
+  ];
   return whenOutOfDate('dist/web/.built', inputs, async () => {
     console.log('Building the web app, which takes a minute the first time…');
     run('npx expo export --platform web --output-dir ../../dist/web', {
@@ -63,6 +69,7 @@ export function buildWeb() {
       env: {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
       stdio: 'pipe',
     });
+    await writeServiceWorker(join(ROOT, 'dist/web'));
     console.log('Compressing it…');
     await precompress(join(ROOT, 'dist/web'));
   });

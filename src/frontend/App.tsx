@@ -1,6 +1,7 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {TapShield} from './components/TapShield';
 import {ToastHost} from './components/ToastHost';
+import {UnsharedTextSheet} from './components/UnsharedTextSheet';
 import {Surroundings} from './contexts/Surroundings';
 import {useDeletionOutcome} from './hooks/useDeletion';
 import {useReportOutcomes} from './hooks/useReporting';
@@ -16,6 +17,7 @@ export function App({services = appServices}: {services?: Services}) {
       <TapShield>
         <BottomSheetModalProvider>
           <PageStack />
+          <UnsharedTextSheet />
           <ToastHost />
           <Upkeep />
         </BottomSheetModalProvider>

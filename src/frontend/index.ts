@@ -1,4 +1,5 @@
 import './platform/intlPolyfills';
+import './services/firstRequests';
 import {registerRootComponent} from 'expo';
 import {App} from './App';
 import {defineBackgroundTasks} from './background/tasks';

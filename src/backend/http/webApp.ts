@@ -50,6 +50,7 @@ export async function webApp(app: FastifyInstance, {root}: {root: string}) {
         );
       },
     });
+    app.get('/privacy', (_, reply) => reply.sendFile('privacy.html'));
   }
 
   app.setNotFoundHandler((request, reply) => {

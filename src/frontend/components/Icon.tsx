@@ -1,10 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../contexts/ThemeContext';
 import type {Colors} from '../lib/theme';
+import ICON_PATHS from './iconPaths.json';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To add one of Ionicons: `npm run generate:icons -- NAME`. */
+export type IconName = keyof typeof ICON_PATHS;
 
 export const Icon = memo(function Icon({
   name,
@@ -16,19 +18,11 @@ export const Icon = memo(function Icon({
   size?: number;
 }) {
   const {colors} = useTheme();
-  // The box holds the icon's place while its font loads.
   return (
-    <View aria-hidden style={[styles.box, {width: size, height: size}]}>
-      <Ionicons
-        name={name}
-        size={size}
-        color={colors[tone]}
-        allowFontScaling={false}
-      />
+    <View aria-hidden style={{pointerEvents: 'none'}}>
+      <Svg width={size} height={size} viewBox="0 0 512 512">
+        <Path d={ICON_PATHS[name]} fill={colors[tone]} />
+      </Svg>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  box: {alignItems: 'center', justifyContent: 'center'},
 });

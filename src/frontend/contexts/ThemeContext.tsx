@@ -1,6 +1,7 @@
-import {createContext, use, useMemo, type ReactNode} from 'react';
+import {createContext, use, useEffect, useMemo, type ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {useSettings} from '../stores/settings';
+import {DARK_IS_FORCED, matchBrowserChrome} from '../platform/browserChrome';
 import {useSystemTextScale} from '../platform/systemTextScale';
 import {MAX_TEXT_SCALE, PALETTES} from '../lib/theme';
 
@@ -20,7 +21,8 @@ export function ThemeProvider({children}: {children: ReactNode}) {
   const systemScheme = useColorScheme();
   const systemScale = useSystemTextScale();
 
-  const dark = (choice === 'system' ? systemScheme : choice) === 'dark';
+  const dark =
+    DARK_IS_FORCED || (choice === 'system' ? systemScheme : choice) === 'dark';
   const textScale = Math.min(
     MAX_TEXT_SCALE,
     Math.max(systemScale, chosenScale),
@@ -29,5 +31,8 @@ export function ThemeProvider({children}: {children: ReactNode}) {
     () => ({colors: dark ? PALETTES.dark : PALETTES.light, dark, textScale}),
     [dark, textScale],
   );
+  const {background} = theme.colors;
+  useEffect(() => matchBrowserChrome(dark, background), [dark, background]);
+
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

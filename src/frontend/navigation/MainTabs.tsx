@@ -1,14 +1,15 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {ScreenGuard} from './ScreenGuard';
-import {CoursesScreen} from '../screens/CoursesScreen';
 import {MapScreen} from '../screens/MapScreen';
-import {SettingsScreen} from '../screens/SettingsScreen';
-import {StarsScreen} from '../screens/StarsScreen';
-import {WeekendScreen} from '../screens/WeekendScreen';
+import {deferredScreen} from './deferredScreen';
 import type {TabParams} from './routes';
 import {TabBar} from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+const WeekendScreen = deferredScreen('WeekendScreen');
+const StarsScreen = deferredScreen('StarsScreen');
+const CoursesScreen = deferredScreen('CoursesScreen');
+const SettingsScreen = deferredScreen('SettingsScreen');
 
 export function MainTabs() {
   return (

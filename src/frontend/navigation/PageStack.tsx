@@ -13,15 +13,17 @@ import {ScreenGuard} from './ScreenGuard';
 import {useServices} from '../contexts/ServicesContext';
 import {useTheme} from '../contexts/ThemeContext';
 import {sharedMessages} from '../wording/sharedMessages';
-import {CourseEditorScreen} from '../screens/CourseEditorScreen';
-import {NeighborhoodScreen} from '../screens/NeighborhoodScreen';
-import {SearchScreen} from '../screens/SearchScreen';
+import {deferredScreen} from './deferredScreen';
 import {MainTabs} from './MainTabs';
 import {linking} from './linking';
 import type {StackParams} from './routes';
+import {useLaterDownloads} from './useLaterDownloads';
 import {useLaunchByPosition} from './useLaunchByPosition';
 
 const Stack = createNativeStackNavigator<StackParams>();
+const SearchScreen = deferredScreen('SearchScreen');
+const NeighborhoodScreen = deferredScreen('NeighborhoodScreen');
+const CourseEditorScreen = deferredScreen('CourseEditorScreen');
 
 export function PageStack() {
   const intl = useIntl();
@@ -30,6 +32,7 @@ export function PageStack() {
   const navigation = useNavigationContainerRef<StackParams>();
   const [ready, setReady] = useState(false);
   const firstTouchListeners = useLaunchByPosition(navigation, ready);
+  useLaterDownloads();
 
   useEffect(() => {
     if (!ready) return;

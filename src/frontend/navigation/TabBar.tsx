@@ -10,11 +10,11 @@ import {PAGE_WIDTH} from '../lib/theme';
 import type {TabParams} from './routes';
 
 const ICONS = {
-  Map: 'map',
-  Weekend: 'sunny',
-  Stars: 'star',
-  Courses: 'trail-sign',
-  Settings: 'settings',
+  Map: {current: 'map', other: 'map-outline'},
+  Weekend: {current: 'sunny', other: 'sunny-outline'},
+  Stars: {current: 'star', other: 'star-outline'},
+  Courses: {current: 'trail-sign', other: 'trail-sign-outline'},
+  Settings: {current: 'settings', other: 'settings-outline'},
 } as const;
 
 /** The longest label at normal size, with its margins. */
@@ -51,7 +51,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               onPress={() => navigation.navigate(name, route.params)}
               style={[styles.tab, {width: tabWidth}]}>
               <Icon
-                name={current ? ICONS[name] : `${ICONS[name]}-outline`}
+                name={ICONS[name][current ? 'current' : 'other']}
                 tone={tone}
               />
               <Text

@@ -3,3 +3,5 @@ export const FONTS = {
   regular: 'Pretendard-Regular',
   bold: 'Pretendard-SemiBold',
 };
+
+export const fontStyle = (fontFamily: string) => ({fontFamily});

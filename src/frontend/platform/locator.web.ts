@@ -20,6 +20,14 @@ function noteOutcome(allowed: boolean) {
   }
 }
 
+function lastOutcome(): boolean | undefined {
+  try {
+    return allowedOnThisVisit ?? storage.getBoolean(ALLOWED_KEY);
+  } catch {
+    return undefined;
+  }
+}
+
 async function reportedState(): Promise<PermissionState> {
   try {
     return (await navigator.permissions.query({name: 'geolocation'})).state;
@@ -32,7 +40,7 @@ async function permission(): Promise<Permission> {
   if (!navigator.geolocation) return 'denied';
   const state = await reportedState();
   if (state !== 'prompt') return state;
-  const allowed = allowedOnThisVisit ?? storage.getBoolean(ALLOWED_KEY);
+  const allowed = lastOutcome();
   if (allowed === undefined) return 'undetermined';
   return allowed ? 'granted' : 'denied';
 }

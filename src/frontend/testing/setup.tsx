@@ -20,7 +20,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-nitro-modules', () => ({}));
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-constants', () => ({
   __esModule: true,

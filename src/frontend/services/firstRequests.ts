@@ -1,0 +1,2 @@
+// A phone starts from its own copy, and may be starting for a background task.
+export {};
