@@ -1,6 +1,6 @@
 import {Text as NativeText, type TextProps} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
-import {FONTS} from '../platform/fonts';
+import {FONTS, fontStyle} from '../platform/fonts';
 import {MAX_TEXT_SCALE, type Colors} from '../lib/theme';
 
 export const TEXT_VARIANTS = {
@@ -39,7 +39,7 @@ export function Text({
       style={[
         {
           color: colors[tone],
-          fontFamily: font,
+          ...fontStyle(font),
           fontSize: size * scale,
           lineHeight: line * scale,
         },
