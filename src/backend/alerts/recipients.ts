@@ -65,7 +65,10 @@ type Sent = Pick<Recipient, 'deviceId' | 'subject'> & {
   createdAt: number;
 };
 
-/** A collection may be recorded before its own sending is, so a row only ever moves forward. */
+/**
+ * A collection may be recorded before its own sending is, or at the same time. So a row only
+ * ever moves forward, and rows are locked in one order.
+ */
 export async function recordSent(db: Db, alerts: Sent[], collected: boolean) {
   if (alerts.length === 0) return;
   await db.execute(sql`
@@ -74,8 +77,9 @@ export async function recordSent(db: Db, alerts: Sent[], collected: boolean) {
       ${column(alerts, 'uuid', alert => alert.deviceId)},
       ${column(alerts, 'text', alert => alert.subject)},
       ${column(alerts, 'text', alert => alert.kind)},
-      ${column(alerts, 'timestamptz', alert => alert.createdAt)}) as sent (device_id)
+      ${column(alerts, 'timestamptz', alert => alert.createdAt)}) as sent (device_id, subject, kind)
     where ${stillRegistered(sql`sent.device_id`)}
+    order by device_id, kind, subject
     on conflict (device_id, kind, subject) do update
     set (sent_at, collected) = (excluded.sent_at, excluded.collected)
     where (excluded.sent_at, excluded.collected) > (held.sent_at, held.collected)`);
@@ -83,7 +87,7 @@ export async function recordSent(db: Db, alerts: Sent[], collected: boolean) {
 
 /** A device that was deleted during the evaluation must not fail the batch that it is in. */
 export function stillRegistered(deviceId: SQL): SQL {
-  return sql`exists (select from devices where devices.device_id = ${deviceId})`;
+  return sql`exists (select from devices where devices.device_id = ${deviceId} for key share)`;
 }
 
 export async function forgetSpentLimits(db: Db, now: number) {
