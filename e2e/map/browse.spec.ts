@@ -118,11 +118,11 @@ test('the strip offers five quiet areas, and one opens its card', async ({
 }) => {
   await app.openMap();
   await expect(app.strip.getByRole('heading')).toHaveText('Quietest now');
-  await expect(app.strip.getByRole('button', {name: /, Quiet$/})).toHaveCount(
+  await expect(app.strip.getByRole('button', {name: /, Quiet, /})).toHaveCount(
     5,
   );
   const first = app.strip.getByRole('button').first();
-  const name = await first.innerText();
+  const [name] = (await first.innerText()).split('\n');
   await first.tap();
   await expect(app.card.getByRole('heading')).toHaveText(name);
 });
@@ -202,12 +202,18 @@ test.describe('on the official boundaries', () => {
     await app.openMap();
     for (let tap = 0; tap < 10; tap++) {
       await app.tapMap(areas.POI119.centroid);
-      await expect(app.card.getByRole('heading')).toHaveText(areas.POI119.name);
+      await expect(app.card.getByRole('heading')).toHaveText(
+        areas.POI119.shortName,
+      );
     }
     await expect(
-      app.card.getByRole('button', {name: areas.POI120.name}),
+      app.card.getByRole('button', {name: areas.POI120.shortName}),
     ).toBeVisible();
-    await app.card.getByRole('button', {name: areas.POI005.name}).click();
-    await expect(app.card.getByRole('heading')).toHaveText(areas.POI005.name);
+    await app.card
+      .getByRole('button', {name: `${areas.POI005.shortName},`})
+      .click();
+    await expect(app.card.getByRole('heading')).toHaveText(
+      areas.POI005.shortName,
+    );
   });
 });

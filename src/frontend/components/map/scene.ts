@@ -4,7 +4,11 @@ import {
   type LatLng,
   type Ring,
 } from '../../../core/geometry';
-import {areasContaining} from '../../../core/hitTest';
+import {
+  areasAtTap,
+  areasContaining,
+  withAreasAtItsDot,
+} from '../../../core/hitTest';
 import type {GridCell} from '../../../core/wire/crowds';
 import type {Area} from '../../lib/area';
 import {PALETTES} from '../../lib/theme';
@@ -51,7 +55,7 @@ export type SceneState = {
 
 export const DIM_COLOR = 'rgba(0, 0, 0, 0.5)';
 
-const READABLE_SHAPE_DP = {across: 13, thick: 5};
+const READABLE_SHAPE_DP = {across: 14, thick: 5};
 
 function isTooSmallToRead({areaM2, bounds}: Area, metresPerDp: number) {
   const length = Math.hypot(
@@ -135,7 +139,15 @@ export function leaderLines({labels, frame}: Scene): Ring[] {
   );
 }
 
-export function areaNamedAt({areas, labels, frame}: Scene, point: LatLng) {
+/** The area that a tap opens, then the others there. A name lies over everything. */
+export function areasTapped(
+  {areas, labels, frame}: Scene,
+  point: LatLng,
+  metresPerDp: number,
+): Area[] {
   const label = labelAt(labels, onScreen(point, frame));
-  return areas.find(area => area.id === label?.areaId);
+  const named = areas.find(area => area.id === label?.areaId);
+  return named
+    ? withAreasAtItsDot(areas, named)
+    : areasAtTap(areas, point, metresPerDp);
 }

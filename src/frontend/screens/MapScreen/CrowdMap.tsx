@@ -1,9 +1,9 @@
 import {memo, useCallback, useEffect, useMemo, useRef} from 'react';
 import {useIntl} from 'react-intl';
 import type {LatLng} from '../../../core/geometry';
-import {areasAtTap, withAreasAtItsDot} from '../../../core/hitTest';
+
 import type {Viewport} from '../../components/map/camera';
-import {areaNamedAt, buildScene} from '../../components/map/scene';
+import {areasTapped, buildScene} from '../../components/map/scene';
 import {SceneMap} from '../../components/map/SceneMap';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
@@ -70,13 +70,9 @@ export const CrowdMap = memo(function CrowdMap({
   const shown = useRef(scene);
   useEffect(() => void (shown.current = scene), [scene]);
   const onTap = useCallback((point: LatLng, metresPerDp: number) => {
-    const {areas} = shown.current;
-    const named = areaNamedAt(shown.current, point);
-    const ids = (
-      named
-        ? withAreasAtItsDot(areas, named)
-        : areasAtTap(areas, point, metresPerDp)
-    ).map(area => area.id);
+    const ids = areasTapped(shown.current, point, metresPerDp).map(
+      ({id}) => id,
+    );
     if (ids[0]) mapViewActions.select(ids[0], ids);
     else mapViewActions.deselect();
   }, []);

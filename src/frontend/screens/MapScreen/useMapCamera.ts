@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {CITY_HALL} from '../../../core/geometry';
 import {
   cameraShowing,
@@ -62,13 +62,15 @@ export function useMapCamera(viewport: Viewport, selected: Area | null) {
     [viewport],
   );
 
-  const keepInSight = useEffectEvent(() => {
+  // Turning the phone, or resizing the window, keeps the selected place or else the middle.
+  const lastWidth = useRef(viewport.width);
+  useEffect(() => {
+    if (lastWidth.current === viewport.width) return;
+    lastWidth.current = viewport.width;
     if (focus) return;
     if (selected) mapViewActions.look({kind: 'area', id: selected.id});
-    else if (free) setFree({...free, followed: true});
-  });
-  // The phone has been turned, or the window resized.
-  useEffect(() => keepInSight(), [viewport.width]);
+    else setFree(last => last && {...last, followed: true});
+  }, [viewport.width, focus, selected]);
 
   function zoomBy(factor: number) {
     const from = cameraOf(target ?? frame, viewport);

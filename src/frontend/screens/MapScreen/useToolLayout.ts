@@ -7,9 +7,9 @@ import {SCALE_BAR_SIZE} from './ScaleBar';
 
 export const TOOL_MARGIN = 8;
 const WIDE = 800;
-const LEGEND_ROW = 36;
+const TWO_ROW_LEGEND = 52;
 /** The least height of uncovered map, at normal text size, for each arrangement. */
-const ROOM = {scaleBar: 120, legend: 220, buttonColumn: 300};
+const ROOM = {scaleBar: 120, zoomButtons: 200, legend: 220, buttonColumn: 300};
 
 export type ToolLayout = ReturnType<typeof useToolLayout>;
 
@@ -51,13 +51,13 @@ export function useToolLayout(viewport: Viewport, cardOpen: boolean) {
     legendFolded,
     scaleBar,
     buttonsInRow: legendFolded || height < ROOM.buttonColumn,
-    zoomButtons: viewport.width >= WIDE,
+    zoomButtons: viewport.width >= WIDE && height >= ROOM.zoomButtons,
     measureLegend,
     measureButtons,
     boxes,
     /** What the camera fills. It ignores the legend's wrapping, so that a scrub cannot move the map. */
     framed: useMemo(
-      () => coveredMore(viewport, legendOpen ? LEGEND_ROW : 0),
+      () => coveredMore(viewport, legendOpen ? TWO_ROW_LEGEND : 0),
       [viewport, legendOpen],
     ),
     /** Where Google's logo is in sight. */

@@ -1,5 +1,6 @@
 import {areasContaining} from '../../../../core/hitTest';
 import type {Area} from '../../../lib/area';
+import {collides} from '../../../lib/labelFitting';
 import {shortNameOf} from '../../../wording/placeNames';
 import {visiblePart} from '../camera';
 import {ringRadius} from '../circles';
@@ -14,7 +15,8 @@ export type AreaMark = Mark & {area: Area; roomy: boolean};
 const FEWEST_NAMES = 13;
 /** Of the areas in sight, this many of the first are worth a leader. */
 const WORTH_A_LEADER = 12;
-const LEADER_LENGTHS = [12, 22, 34, 48];
+const LEADER_LENGTHS = [10, 18, 27, 37, 48];
+const URGENT_LEADER_LENGTHS = [...LEADER_LENGTHS, 62, 78, 96];
 /** A shape this wide keeps its colour in sight around its own name. */
 const ROOMY_SHAPE_DP = 30;
 
@@ -38,12 +40,12 @@ export function markOf(area: Area, state: LabelState): AreaMark {
   return {...squareAt(onScreen(area.centroid, frame), side), area, roomy};
 }
 
-function spotsFor(mark: AreaMark, text: LabelText, leaders: boolean): Spot[] {
+function spotsFor(mark: AreaMark, text: LabelText, leaders: number[]): Spot[] {
   const around = (further: number, leader = false) =>
     spotsAround(mark, text, mark.width / 2 + 1 + further, {leader});
   return [
     ...(mark.roomy ? [spotOn(mark, text), ...around(2)] : around(0)),
-    ...(leaders ? LEADER_LENGTHS.flatMap(length => around(length, true)) : []),
+    ...leaders.flatMap(length => around(length, true)),
   ];
 }
 
@@ -80,8 +82,14 @@ export function placeAreaNames(
     const kind = area === selected ? 'selected' : 'area';
     const text = labelText(kind, shortNameOf(intl, area), textScale);
     const label = {...text, key: area.id, areaId: area.id};
-    const spots = spotsFor(mark, text, effort !== 'beside');
-    const others = marks.filter(other => other !== mark);
+    const longest = urgency(mark) > 0 ? URGENT_LEADER_LENGTHS : LEADER_LENGTHS;
+    const leaders = effort === 'beside' ? [] : longest;
+    const spots = spotsFor(mark, text, leaders);
+    const reach = text.width + mark.width + Math.max(0, ...leaders);
+    const others = marks.filter(
+      other =>
+        other !== mark && collides(other, [squareAt(mark, 2 * reach)], 0),
+    );
     if (effort !== 'anywhere')
       return board.place(
         label,

@@ -7,8 +7,9 @@ export type Mark = LabelBox;
 
 const EDGE = 3;
 const GAP = 2;
+/** Degrees clockwise from the right, the most readable first. */
 // prettier-ignore
-const DIRECTIONS = [[1, 0], [-1, 0], [0, -1], [0, 1], [1, -1], [-1, -1], [1, 1], [-1, 1]] as const;
+const BEARINGS = [0, 180, 270, 90, 330, 210, 30, 150, 300, 240, 60, 120];
 
 export const squareAt = ({x, y}: Point, side: number): LabelBox => ({
   x,
@@ -28,15 +29,20 @@ export function spotsAround(
   distance: number,
   {leader = false} = {},
 ): Spot[] {
-  return DIRECTIONS.map(([dx, dy]) => {
-    const reach = distance / (leader || !dx || !dy ? Math.hypot(dx, dy) : 1);
+  return BEARINGS.map(degrees => {
+    const radians = (degrees * Math.PI) / 180;
+    const [dx, dy] = [Math.cos(radians), Math.sin(radians)];
+    // Marks are square, so the way out of one is longer towards its corner.
+    const reach =
+      distance / (leader ? 1 : Math.max(Math.abs(dx), Math.abs(dy)));
     const end = {x: point.x + dx * reach, y: point.y + dy * reach};
+    const beside = Math.abs(dx) > Math.abs(dy);
     return {
-      x: end.x + (dx * width) / 2,
-      y: end.y + (dy * height) / (dx ? 3 : 2),
+      x: end.x + ((beside ? Math.sign(dx) : 1.6 * dx) * width) / 2,
+      y: end.y + ((beside ? dy : Math.sign(dy)) * height) / 2,
       width,
       height,
-      align: dx > 0 ? 'left' : dx < 0 ? 'right' : 'center',
+      align: !beside ? 'center' : dx > 0 ? 'left' : 'right',
       leader: leader ? [point, end] : undefined,
     };
   });

@@ -1,2 +1,0 @@
-/** CrowdMap now draws the tools itself. */
-export const MapTools: (props: {legendFolded: boolean}) => null = () => null;
