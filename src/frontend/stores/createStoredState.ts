@@ -24,6 +24,15 @@ const EntrySchema = v.pipe(
   v.object({state: v.looseObject({}), version: v.fallback(v.number(), 1)}),
 );
 
+/** Some web views have no storage at all, and the map must still draw. */
+function read(key: string) {
+  try {
+    return storage.getString(key);
+  } catch (error) {
+    logFailure(`Reading ${key}`, error);
+  }
+}
+
 /** Where a store is kept, and how its earlier shapes are brought up to date. */
 export type StoredFormat = {
   key: string;
@@ -55,7 +64,7 @@ export function createStoredState<Fields extends v.ObjectEntries>(
   const {getState, setState: show} = store;
 
   function load() {
-    const entry = v.safeParse(EntrySchema, storage.getString(key));
+    const entry = v.safeParse(EntrySchema, read(key));
     if (!entry.success) return;
     const {state, version} = entry.output;
     const upgraded = migrations

@@ -1,7 +1,8 @@
 import {disk} from 'react-native-mmkv';
+import * as v from 'valibot';
 import {COURSE} from '../../../e2e/support/storedData';
 import {courseActions, useCourses} from './courses';
-import {orTellUnsaved} from './createStoredState';
+import {createStoredState, orTellUnsaved} from './createStoredState';
 import {deviceActions, storedDeviceId, useDevice} from './device';
 import {reportActions, useReports} from './reports';
 import {settingsActions, useSettings} from './settings';
@@ -13,7 +14,9 @@ jest.mock('react-native-mmkv', () => {
   return {
     disk,
     createMMKV: () => ({
-      getString() {},
+      getString() {
+        if (disk.isMissing) throw new Error('No storage');
+      },
       set() {
         if (disk.isFull) throw new Error('No space left');
       },
@@ -57,4 +60,13 @@ test('an id is given out for sending only once it is stored', () => {
   expect(storedDeviceId).toThrow('No space left');
   disk.isFull = false;
   expect(storedDeviceId()).toBe(useDevice.getState().id);
+});
+
+test('with no storage at all, a store opens with its first values', () => {
+  disk.isMissing = true;
+  const store = createStoredState(
+    {key: 'any', migrations: []},
+    {count: v.fallback(v.number(), 3)},
+  );
+  expect(store.getState()).toEqual({count: 3});
 });
