@@ -24,11 +24,15 @@ const m = defineMessages({
     description:
       'Calm is quiet or normal. The second half is a record, not a promise.',
   },
-  unusual: {
-    id: 'verdict.unusual',
-    defaultMessage:
-      'Unusually {level, select, busy {busy} other {crowded}} now',
+  unusuallyBusy: {
+    id: 'verdict.unusuallyBusy',
+    defaultMessage: 'Unusually busy now',
     description: 'A warning: the crowd is far above what is usual at this hour',
+  },
+  unusuallyCrowded: {
+    id: 'verdict.unusuallyCrowded',
+    defaultMessage: 'Unusually crowded now',
+    description: 'The same warning, at the highest level',
   },
   unknownLater: {
     id: 'verdict.unknownLater',
@@ -58,7 +62,9 @@ export function verdictText(
         hour: spokenHour(intl, hourOf(verdict.slot)),
       });
     case 'unusual':
-      return intl.formatMessage(m.unusual, {level: verdict.level});
+      return intl.formatMessage(
+        verdict.level === 'busy' ? m.unusuallyBusy : m.unusuallyCrowded,
+      );
     case 'unknownLater':
       return intl.formatMessage(weekLoaded ? m.unknownLater : m.onlyNow, {
         level: levelWord(intl, verdict.level),

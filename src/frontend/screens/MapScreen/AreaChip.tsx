@@ -5,7 +5,7 @@ import type {Level} from '../../../core/levels';
 import {levelWord} from '../../../core/wording/levelWords';
 import {LevelMark} from '../../components/LevelMark';
 import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {Touchable, type TouchableProps} from '../../components/Touchable';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {Area} from '../../lib/area';
 import {shortNameOf} from '../../wording/placeNames';
@@ -17,6 +17,7 @@ type Props = {
   current?: boolean;
   maxScale?: number;
   onPress: (area: Area) => void;
+  style?: TouchableProps['style'];
 };
 
 /** Another area to look at: its name over its level and a few words. */
@@ -27,6 +28,7 @@ export const AreaChip = memo(function AreaChip({
   current,
   maxScale,
   onPress,
+  style,
 }: Props) {
   const intl = useIntl();
   const {colors} = useTheme();
@@ -39,7 +41,7 @@ export const AreaChip = memo(function AreaChip({
         .join(', ')}
       aria-current={current}
       onPress={() => onPress(area)}
-      style={styles.target}>
+      style={[styles.target, style]}>
       <View
         style={[
           styles.chip,

@@ -2,15 +2,16 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SheetGround} from '../../components/SheetGround';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useSteadyHeight} from './useSteadyHeight';
 
 type Props = {
   label: string;
   testID: string;
-  /** While this stays the same the sheet only grows, so that the map holds still during a scrub. A new one starts at the top. */
+  /** Changes when the sheet shows something else, which then starts at its top. */
   contentKey: string;
   maxHeight?: number;
   /** Lets a swipe down close it. */
@@ -31,8 +32,8 @@ export function DockedSheet({
   children,
 }: Props) {
   const {colors} = useTheme();
-  const [content, setContent] = useState({key: contentKey, height: 1});
-  const height = Math.min(content.height, maxHeight);
+  const [contentHeight, measure] = useSteadyHeight(contentKey);
+  const height = Math.min(contentHeight, maxHeight);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   useEffect(() => {
     scroller.current?.scrollTo({y: 0, animated: false});
@@ -62,17 +63,8 @@ export function DockedSheet({
         <BottomSheetScrollView
           ref={scroller}
           persistentScrollbar
-          showsVerticalScrollIndicator={content.height > height}>
-          <View
-            key={contentKey}
-            onLayout={({nativeEvent: {layout}}) =>
-              setContent(known =>
-                layout.height === 0 ||
-                (known.key === contentKey && known.height >= layout.height)
-                  ? known
-                  : {key: contentKey, height: layout.height},
-              )
-            }>
+          showsVerticalScrollIndicator={contentHeight > height}>
+          <View key={contentKey} onLayout={measure}>
             {children}
           </View>
         </BottomSheetScrollView>

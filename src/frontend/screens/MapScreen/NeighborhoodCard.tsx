@@ -17,6 +17,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useShownHour, type ShownHour} from '../../hooks/shownLevels';
 import {useDaySentence} from '../../hooks/useDaySentence';
 import {useShareArea} from '../../hooks/useShareArea';
+import {useTapPause} from '../../hooks/useTapPause';
 import type {Area} from '../../lib/area';
 import {mapViewActions, useMapView} from '../../stores/mapView';
 import {shortNameOf} from '../../wording/placeNames';
@@ -45,6 +46,7 @@ export function NeighborhoodCard({
   const {width} = useWindowDimensions();
   const onNow = useMapView(view => view.followed.slot === null);
   const name = shortNameOf(intl, area);
+  useTapPause(area.id);
 
   return (
     <DockedSheet
@@ -130,7 +132,7 @@ function AtHour({area, hour, maxScale}: Props & {hour: ShownHour}) {
   return (
     <>
       {tight && verdict}
-      <Text variant="label" maxScale={maxScale} testID="day-sentence">
+      <Text variant="label" maxScale={maxScale ?? 1.5} testID="day-sentence">
         {loaded
           ? sentence
           : intl.formatMessage(

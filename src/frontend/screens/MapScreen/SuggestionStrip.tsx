@@ -69,6 +69,7 @@ const Suggestions = memo(function Suggestions({form}: {form: StripForm}) {
       current={suggestion.area.id === selectedId}
       maxScale={maxScale}
       onPress={compare}
+      style={form === 'list' && styles.cell}
     />
   ));
 
@@ -106,9 +107,10 @@ const styles = StyleSheet.create({
   titled: {paddingTop: 8, paddingBottom: 6, gap: 2},
   slim: {flexDirection: 'row', alignItems: 'center', paddingVertical: 3},
   inset: {paddingHorizontal: 14},
-  titleBeside: {maxWidth: 88, paddingLeft: 14, paddingRight: 6, flexShrink: 0},
+  titleBeside: {maxWidth: 112, paddingLeft: 14, paddingRight: 6, flexShrink: 0},
   empty: {flexShrink: 1, minHeight: TARGET, justifyContent: 'center'},
   chips: {columnGap: 6, paddingHorizontal: 10},
   wrapped: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 2},
+  cell: {flexGrow: 1, flexBasis: '45%'},
   afterTitle: {paddingLeft: 0},
 });

@@ -59,13 +59,15 @@ export function sheetLayout({
   const heightOf = (form: StripForm | null) =>
     form ? STRIP_HEIGHTS[form](textScale) : 0;
 
+  // At large text the card scrolls, rather than take the whole map.
+  const modestScale = Math.min(textScale, VERDICT_SCALE_WHEN_SHORT);
   const wholeCard = WHOLE_CARD * textScale;
 
   function stripForm(): StripForm | null {
     if (columnWidth && room - heightOf('list') >= wholeCard) return 'list';
     if (!cardOpen) return room >= 2 * heightOf('row') ? 'row' : 'slim';
     if (preferred - heightOf('row') >= wholeCard) return 'row';
-    const head = CARD_HEAD * Math.min(textScale, VERDICT_SCALE_WHEN_SHORT);
+    const head = CARD_HEAD * modestScale;
     return room - heightOf('slim') >= head ? 'slim' : null;
   }
 
@@ -74,7 +76,7 @@ export function sheetLayout({
   const cardMaxHeight = Math.floor(
     share >= wholeCard
       ? share
-      : Math.min(WRAPPED_CARD * textScale, room - heightOf(strip)),
+      : Math.min(WRAPPED_CARD * modestScale, room - heightOf(strip)),
   );
   return {
     columnWidth,
