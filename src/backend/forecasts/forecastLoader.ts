@@ -43,7 +43,7 @@ export function createForecastLoader(
   return async function update(): Promise<boolean> {
     if (!provider) {
       const outcome = {updated: false, error: NO_FORECAST_KEY};
-      await feedLog.record('forecasts', outcome);
+      feedLog.record('forecasts', outcome);
       return false;
     }
 
@@ -86,7 +86,7 @@ export function createForecastLoader(
     const error =
       errorOf(faults.byRegion, cache.faults) ??
       (store.dates().length > 0 ? undefined : 'Every region answered empty.');
-    await feedLog.record('forecasts', {updated, error});
+    feedLog.record('forecasts', {updated, error});
     return !error;
   };
 }
