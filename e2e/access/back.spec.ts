@@ -64,6 +64,25 @@ test('Back closes a sheet and stays on its page, be it the first or a later one'
   await expect(app.strip).toBeVisible();
 });
 
+test('Back closes a sheet in a visit that never showed the map', async ({
+  app,
+  page,
+}) => {
+  await app.open('/courses');
+  await app.button('New course').click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('Walk');
+  await app.button('Back').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await app.button('Back').click();
+  await app.button('Discard').click();
+  await expect(page).toHaveURL(/\/courses$/);
+  await page.goBack();
+  await expect(page).toHaveURL(ELSEWHERE);
+});
+
 test('a tapped alert leaves no sheet over the page that it opens', async ({
   app,
   page,

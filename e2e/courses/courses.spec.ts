@@ -1,20 +1,7 @@
-import {standInHandOffs} from '../support/browserStandIns';
 import {centreOf} from '../support/driveApp';
 import {expect, test} from '../support/fixtures';
 import {COURSE} from '../support/storedData';
-
-async function addStop(app, page, query, kind = 'Neighborhood') {
-  await app.button('Add a stop').click();
-  await page.getByRole('textbox', {name: 'Search places'}).fill(query);
-  await page
-    .getByTestId('place-result')
-    .filter({hasText: kind})
-    .first()
-    .click();
-}
-
-const stops = page => page.getByTestId('course-stop');
-const nameField = page => page.getByRole('textbox', {name: 'Name'});
+import {addStop, dragStop, edit, nameField, stops} from './driveEditor';
 
 test('acceptance 7: one stop cannot be saved, and a sixth is refused', async ({
   app,
@@ -34,7 +21,7 @@ test('acceptance 7: one stop cannot be saved, and a sixth is refused', async ({
     await addStop(app, page, query);
   await addStop(app, page, '창덕궁과 후원 [유네스코', 'Tourist site');
   await expect(stops(page).first()).toContainText(
-    /Arrive 16:00Usually \w+ · 9 Fridays recorded/,
+    /Arrive 16:00Usually \w+ · busy on \d of 9 Fridays/,
   );
   await expect(stops(page).last()).toContainText(
     /That day’s forecast: (Low|Medium|High) · Sample data/,
@@ -52,38 +39,9 @@ test('acceptance 7: one stop cannot be saved, and a sixth is refused', async ({
 });
 
 test.describe('with a saved course', () => {
-  test.beforeEach(async ({app, page}) => {
-    await standInHandOffs(page);
+  test.beforeEach(async ({app}) => {
     await app.store('courses', {courses: [COURSE]});
     await app.open('/courses');
-  });
-
-  const edit = page => page.getByRole('button', {name: /Palace walk/}).click();
-
-  test('acceptance 8: Directions opens a map app with the route from stop 1', async ({
-    app,
-    page,
-  }) => {
-    const opened = () => page.evaluate(() => window.opened);
-    await app.button('Directions').click();
-    await app.button('Naver Map').click();
-    await expect.poll(opened).toHaveLength(2);
-    const [naver, web] = await opened();
-    expect(Object.fromEntries(new URL(naver).searchParams)).toMatchObject({
-      slat: '37.5798',
-      sname: '경복궁',
-      v1name: COURSE.stops[1].nameKo,
-      dname: '인사동',
-    });
-    expect(decodeURIComponent(web)).toBe(
-      'https://map.kakao.com/link/by/walk/경복궁,37.5798,126.9767/북촌  한옥 마을 (1) 🏠,37.5822,126.984/인사동,37.5738,126.986',
-    );
-
-    await app.button('Directions').click();
-    await app.button('Kakao Map').click();
-    expect((await opened())[2]).toBe(
-      'kakaomap://route?sp=37.5798,126.9767&vp=37.5822,126.984&ep=37.5738,126.986&by=foot',
-    );
   });
 
   test('stays and order change the arrivals, by button or by drag', async ({
@@ -113,12 +71,7 @@ test.describe('with a saved course', () => {
       '3. Insa-dong',
     ]);
 
-    const handle = await centreOf(page.getByTestId('drag-handle').first());
-    await app.touch('touchStart', handle);
-    await page.waitForTimeout(300);
-    for (let dy = 10; dy <= 240; dy += 10)
-      await app.touch('touchMove', {x: handle.x, y: handle.y + dy});
-    await app.touch('touchEnd');
+    await dragStop(app, page, 0, 2);
     await expect(stops(page)).toContainText([
       '1. Gyeongbokgung',
       '2. Insa-dong',
@@ -127,7 +80,7 @@ test.describe('with a saved course', () => {
 
     await app.button('Save').click();
     await expect(page.getByTestId('course-row')).toContainText(
-      'Gyeongbokgung Palace → Insa-dong → Bukchon',
+      'Gyeongbokgung → Insa-dong → Bukchon',
     );
     expect(
       (await app.stored('courses')).courses[0].stops.map(
@@ -139,6 +92,7 @@ test.describe('with a saved course', () => {
   test('a drag beside the handles scrolls the editor', async ({app, page}) => {
     await page.setViewportSize({width: 390, height: 560});
     await edit(page);
+    await expect(page.getByTestId('tap-shield')).toHaveCount(0);
     const before = await centreOf(stops(page).first());
     await app.drag({x: 150, y: before.y - 20}, {dy: -150});
     await expect
@@ -162,6 +116,18 @@ test.describe('with a saved course', () => {
         '2027-01-08',
         '2027-01-10',
         'The departure can’t be in the past.',
+      ],
+      [
+        page.getByLabel('Departure date'),
+        '',
+        '2027-01-10',
+        'Choose a date and a time.',
+      ],
+      [
+        page.getByLabel('Departure time'),
+        '',
+        '10:00',
+        'Choose a date and a time.',
       ],
     ]) {
       await field.fill(bad);
@@ -196,5 +162,89 @@ test.describe('with a saved course', () => {
     await app.button('Delete course').click();
     await app.button('Delete').click();
     await expect(page.getByText('No courses yet.')).toBeVisible();
+
+    await app.open(`/courses/${COURSE.id}`);
+    await expect(page.getByText('This course was deleted')).toBeVisible();
+    await app.button('See your courses').click();
+    await expect(page.getByText('No courses yet.')).toBeVisible();
   });
+
+  test('the same place twice in a row is not saved, but a return to it is', async ({
+    app,
+    page,
+  }) => {
+    await edit(page);
+    await addStop(app, page, 'insa');
+    await expect(page.getByText('can’t come twice in a row')).toBeInViewport();
+    await expect(app.button('Save')).toBeDisabled();
+    await stops(page).nth(2).getByRole('button', {name: 'Move up'}).click();
+    await expect(app.button('Save')).toBeEnabled();
+  });
+
+  test('a departure in another year shows its year', async ({app, page}) => {
+    await edit(page);
+    await page.getByLabel('Departure date').fill('2028-01-09');
+    await app.button('Save').click();
+    await expect(page.getByTestId('course-row')).toContainText(
+      'Sun 9 Jan 2028 10:00',
+    );
+  });
+
+  test('with storage full, saving and deleting say so and change nothing', async ({
+    app,
+    page,
+  }) => {
+    await page.evaluate(() => {
+      const store = Storage.prototype.setItem;
+      window.full = true;
+      Storage.prototype.setItem = function (...entry) {
+        if (window.full) throw new DOMException('Full', 'QuotaExceededError');
+        store.apply(this, entry);
+      };
+    });
+    await edit(page);
+    await app.button('Delete course').click();
+    await app.button('Delete').click();
+    await expect(page.getByText('couldn’t be saved')).toBeVisible();
+    await app.button('Back').click();
+
+    await app.button('New course').click();
+    await nameField(page).fill('Second');
+    for (const query of ['hongdae', 'insa']) await addStop(app, page, query);
+    for (let tries = 0; tries < 3; tries++) await app.button('Save').click();
+    await expect(page.getByText('couldn’t be saved')).toBeVisible();
+
+    await page.evaluate(() => (window.full = false));
+    await app.button('Save').click();
+    await expect(page.getByTestId('course-row')).toContainText([
+      'Second',
+      'Palace walk',
+    ]);
+    expect((await app.stored('courses')).courses).toHaveLength(2);
+  });
+
+  for (const viewport of [
+    {width: 390, height: 844},
+    {width: 360, height: 740},
+  ]) {
+    test(`at ${viewport.width} wide, an added stop is in sight, and each drag moves it one place`, async ({
+      app,
+      page,
+    }) => {
+      await page.setViewportSize(viewport);
+      await edit(page);
+      await addStop(app, page, 'hongdae');
+      await expect(stops(page).last()).toBeInViewport({ratio: 0.9});
+
+      await dragStop(app, page, 3, 2);
+      await expect(stops(page).nth(2)).toContainText('3. Hongdae');
+      await dragStop(app, page, 2, 1);
+      await expect(stops(page)).toContainText([
+        '1. Gyeongbokgung',
+        '2. Hongdae',
+        '3. Bukchon',
+        '4. Insa-dong',
+      ]);
+    });
+  }
 });

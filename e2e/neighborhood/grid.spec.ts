@@ -79,3 +79,23 @@ test.describe('in dark mode', () => {
     ).toBeAttached();
   });
 });
+
+test('the grid scrolls into sight, and touching a chart afterwards leaves the page where it is', async ({
+  app,
+  page,
+}) => {
+  await app.open(`/place/${HONGDAE}`);
+  await toggle(page).click();
+  const legend = page.getByTestId('grid-legend');
+  await expect(legend).toBeInViewport({ratio: 1});
+
+  const chart = page.getByRole('slider').first();
+  await chart.click({position: {x: 250, y: 40}});
+  // A narrower window resizes every part, as a longer readout resizes some.
+  await page.setViewportSize({width: 360, height: 844});
+  await expect.poll(async () => (await legend.boundingBox()).width).toBe(320);
+  // Long enough for a scroll, had one begun, to show.
+  await page.waitForTimeout(800);
+  await expect(chart).toBeInViewport();
+  await expect(legend).not.toBeInViewport();
+});

@@ -1,3 +1,4 @@
+import {DAY} from '../../src/core/seoulTime';
 import {standInHandOffs} from '../support/browserStandIns';
 import {expect, test} from '../support/fixtures';
 
@@ -70,4 +71,74 @@ test('offline, shows the saved list, and Retry for a date that was never loaded'
   await app.restoreServer();
   await app.button('Retry').click();
   await expect(page.getByTestId('site-row').first()).toBeVisible();
+});
+
+test('sites are romanised, rough ones have a heading, and the region sheet reopens on its choice', async ({
+  app,
+  page,
+}) => {
+  await app.open('/weekend?region=51110');
+  const rows = page.getByTestId('site-row');
+  await expect(rows.last()).toContainText(
+    /^남이섬NamiseomChuncheon-si, Gangwon · roughly \d+\skm/,
+  );
+  await expect(rows.filter({hasText: 'roughly'})).toHaveCount(1);
+  const heading = page.getByRole('heading', {name: 'Exact position unknown'});
+  const tops = await Promise.all(
+    [rows.nth(3), heading, rows.nth(4)].map(
+      async each => (await each.boundingBox()).y,
+    ),
+  );
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+
+  await page.getByTestId('region-filter').click();
+  await expect(page.getByRole('radio', {name: 'Chuncheon-si'})).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('another date keeps the place in the list, and shows no level until it has its own', async ({
+  app,
+  page,
+}) => {
+  await app.open('/weekend');
+  const rows = page.getByTestId('site-row');
+  await rows.first().hover();
+  const row = rows.filter({hasText: '호암미술관'});
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await expect(row).toBeInViewport({timeout: 300});
+  }).toPass();
+  await row.hover();
+  const {y} = await row.boundingBox();
+
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route(/\/forecasts\?/, route => held.then(() => route.continue()));
+  await page.getByRole('radio', {name: 'Sun 10 Jan'}).click();
+  await expect(row).toHaveText(/km…$/);
+  await expect(app.button('Share')).toBeDisabled();
+  release();
+  await expect(row).toHaveText(/km(Low|Medium|High)$/);
+  expect((await row.boundingBox()).y).toBeCloseTo(y, -1);
+});
+
+test('sharing all regions says which sites it sends, and a date that passes is let go', async ({
+  app,
+  page,
+}) => {
+  await standInHandOffs(page);
+  await app.controlClock();
+  await app.open('/weekend?date=2027-01-08');
+  await expect(chosenDate(page)).toHaveText('Fri 8 Jan');
+  await app.button('Share').click();
+  const [text] = await page.evaluate(() => window.shared);
+  const {length} = await app.get('/forecasts?date=2027-01-08');
+  expect(text).toContain(
+    `The quietest 5 of ${length} sites forecast for Fri 8 Jan · All regions`,
+  );
+
+  await app.passTime(DAY / 2);
+  await expect(chosenDate(page)).toHaveText('Sat 9 Jan');
+  await expect(page.getByRole('radio', {name: 'Fri 8 Jan'})).toBeHidden();
 });

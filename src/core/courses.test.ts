@@ -31,6 +31,8 @@ test.each([
     {name: 'a'.repeat(41), stops: Array(6)},
     {name: 'nameTooLong', stops: 'tooManyStops'},
   ],
+  [{stops: [...'aba'].map(refId => ({refId}))}, {}],
+  [{stops: [...'abb'].map(refId => ({refId}))}, {stops: 'repeatedStop'}],
   [{departAt: NOW - 2 * MINUTE}, {departAt: 'departurePast'}],
   [{departAt: NaN}, {departAt: 'departureMissing'}],
 ])('course rules, case %#', (changes, problems) => {

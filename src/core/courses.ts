@@ -30,11 +30,11 @@ export type Course = v.InferOutput<typeof CourseSchema>;
 export type CourseProblems = {
   name?: 'nameMissing' | 'nameTooLong';
   departAt?: 'departureMissing' | 'departurePast';
-  stops?: 'tooFewStops' | 'tooManyStops';
+  stops?: 'tooFewStops' | 'tooManyStops' | 'repeatedStop';
 };
 
 export function courseProblems(
-  draft: {name: string; departAt: number; stops: readonly unknown[]},
+  draft: {name: string; departAt: number; stops: readonly {refId: string}[]},
   now: number,
 ): CourseProblems {
   const problems: CourseProblems = {};
@@ -44,6 +44,8 @@ export function courseProblems(
   if (Number.isNaN(draft.departAt)) problems.departAt = 'departureMissing';
   // Departures are chosen by the minute, so the current minute is not past.
   if (draft.departAt + MINUTE <= now) problems.departAt = 'departurePast';
+  if (draft.stops.some(({refId}, at) => refId === draft.stops[at - 1]?.refId))
+    problems.stops = 'repeatedStop';
   if (draft.stops.length < MIN_STOPS) problems.stops = 'tooFewStops';
   if (draft.stops.length > MAX_STOPS) problems.stops = 'tooManyStops';
   return problems;

@@ -1,6 +1,7 @@
 import {distanceKm, type LatLng} from './geometry';
 import {DAY, inSeoul, seoulDate, seoulInstant} from './seoulTime';
-import type {TouristForecast} from './wire/outings';
+import {NO_FORECAST_KEY, type TouristForecast} from './wire/outings';
+import type {Status} from './wire/status';
 
 const SATURDAY = 6;
 
@@ -18,34 +19,35 @@ export function openingDate(dates: readonly string[], now: number): string {
   );
 }
 
-/** A site placed only roughly comes after all of its region's located ones. */
+/** Sites that are placed only roughly come after all the others. */
 export function nearestFirst(
   forecasts: readonly TouristForecast[],
   origin: LatLng,
 ) {
-  const sites = forecasts.map(forecast => ({
-    forecast,
-    km: distanceKm(origin, forecast),
-  }));
-  const farthestLocated = new Map<string, number>();
-  for (const {forecast, km} of sites) {
-    if (!forecast.rough)
-      farthestLocated.set(
-        forecast.regionCode,
-        Math.max(km, farthestLocated.get(forecast.regionCode) ?? 0),
-      );
-  }
-  return sites
-    .map(({forecast, km}) => ({
-      forecast,
-      km,
-      place: forecast.rough
-        ? Math.max(km, farthestLocated.get(forecast.regionCode) ?? 0)
-        : km,
-    }))
+  return forecasts
+    .map(forecast => ({forecast, km: distanceKm(origin, forecast)}))
     .sort(
       (a, b) =>
-        a.place - b.place ||
-        Number(a.forecast.rough) - Number(b.forecast.rough),
+        Number(a.forecast.rough) - Number(b.forecast.rough) || a.km - b.km,
     );
+}
+
+type Feed = Status['feeds']['forecasts'];
+
+export function forecastFeedState({updatedAt, lastError}: Feed) {
+  if (lastError) return lastError === NO_FORECAST_KEY ? 'off' : 'failing';
+  return updatedAt ? 'working' : 'starting';
+}
+
+/** Why a reply lacks a site or a region. Only "none" means that no forecast was made. */
+export function whyNoForecast(
+  feed: Feed | undefined,
+  dates: readonly string[],
+  date: string,
+): 'none' | 'off' | 'failed' | 'coming' {
+  const state = feed ? forecastFeedState(feed) : 'starting';
+  if (state === 'off') return 'off';
+  const outOfRange = dates.length > 0 && !dates.includes(date);
+  if (state === 'working' || outOfRange) return 'none';
+  return state === 'failing' ? 'failed' : 'coming';
 }

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {Chip} from './Chip';
 import {Heading} from './Text';
 
@@ -7,6 +7,7 @@ type Props<T> = {
   choices: {value: T; label: string}[];
   chosen: T | undefined;
   onChoose: (value: T) => void;
+  onLayout?: ViewProps['onLayout'];
 };
 
 /** A titled set of chips that wraps. */
@@ -15,9 +16,10 @@ export function ChoiceGroup<T extends string>({
   choices,
   chosen,
   onChoose,
+  onLayout,
 }: Props<T>) {
   return (
-    <View>
+    <View onLayout={onLayout}>
       <Heading>{label}</Heading>
       <View role="radiogroup" aria-label={label} style={styles.choices}>
         {choices.map(choice => (

@@ -1,4 +1,8 @@
-import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import {NavigationContext} from '@react-navigation/native';
 import {
   use,
@@ -25,6 +29,12 @@ import {Heading} from './Text';
 
 type Props = {title: string; onClose: () => void; children: ReactNode};
 
+type SheetProps = Props & {
+  contentKey?: unknown;
+  /** The top of the child to bring into sight. */
+  scrollTo?: number;
+};
+
 /** After unmounting, a sheet still slides away in its portal. By then it must do nothing. */
 type Openness = StoreApi<boolean>;
 
@@ -35,11 +45,14 @@ type Openness = StoreApi<boolean>;
 export function ModalSheet({
   title,
   contentKey,
+  scrollTo,
   onClose,
   children,
-}: Props & {contentKey?: unknown}) {
+}: SheetProps) {
   const sheet = useRef<BottomSheetModal>(null);
   const [openness] = useState(() => createStore<boolean>(() => true));
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const [risen, setRisen] = useState(false);
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
 
@@ -53,6 +66,10 @@ export function ModalSheet({
       modal?.dismiss();
     };
   }, [openness]);
+  // The library holds the content still until the sheet is up.
+  useEffect(() => {
+    if (risen && scrollTo) scroller.current?.scrollTo({y: scrollTo - MARGIN});
+  }, [risen, scrollTo]);
   useBackPress(true, onClose);
   useCloseWithPage(onClose);
   useTapPause(contentKey, 'everywhere');
@@ -75,8 +92,9 @@ export function ModalSheet({
       backdropComponent={backdrop}
       backgroundComponent={SheetGround}
       style={{marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2)}}
+      onChange={index => setRisen(index === 0)}
       onDismiss={() => openness.getState() && onClose()}>
-      <BottomSheetScrollView>
+      <BottomSheetScrollView ref={scroller}>
         <Dialog openness={openness} title={title} onClose={onClose}>
           {children}
         </Dialog>

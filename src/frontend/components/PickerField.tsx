@@ -4,14 +4,16 @@ import DateTimePicker, {
 import {DateTime} from 'luxon';
 import {useIntl} from 'react-intl';
 import {Platform} from 'react-native';
+import {dateSeenFrom} from '../../core/wording/timeWords';
+import {useServices} from '../contexts/ServicesContext';
 import {useTheme} from '../contexts/ThemeContext';
-import {dateText} from '../wording/timeWords';
 import {Button} from './Button';
 import type {PickerFieldProps} from './PickerField.types';
 
 export function PickerField({label, mode, value, onChange}: PickerFieldProps) {
   const intl = useIntl();
   const {dark} = useTheme();
+  const {clock} = useServices();
 
   // The picker shows the phone's zone, so Seoul's digits go in and out unconverted.
   // The day and hour filled in here are clear of any summer-time change.
@@ -40,7 +42,7 @@ export function PickerField({label, mode, value, onChange}: PickerFieldProps) {
       />
     );
   }
-  const shown = mode === 'date' ? dateText(intl, value) : value;
+  const shown = mode === 'date' ? dateSeenFrom(intl, value, clock()) : value;
   return (
     <Button
       kind="muted"

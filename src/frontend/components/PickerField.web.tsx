@@ -4,9 +4,15 @@ import {TARGET} from '../lib/theme';
 import type {PickerFieldProps} from './PickerField.types';
 import {TEXT_VARIANTS} from './Text';
 
-export function PickerField({label, mode, value, onChange}: PickerFieldProps) {
+export function PickerField({
+  label,
+  mode,
+  value,
+  onChange,
+  onClear,
+}: PickerFieldProps) {
   const {colors, dark, textScale} = useTheme();
-  // A half-typed field reads as empty; it is neither stored nor overwritten.
+  // A half-typed field reads as empty; it must not be overwritten.
   const [halfTyped, setHalfTyped] = useState(false);
   return (
     <input
@@ -18,6 +24,7 @@ export function PickerField({label, mode, value, onChange}: PickerFieldProps) {
       onChange={({target}) => {
         setHalfTyped(target.value === '');
         if (target.value) onChange(target.value);
+        else onClear?.();
       }}
       onBlur={() => setHalfTyped(false)}
       style={{

@@ -4,13 +4,22 @@ export const APP_ID = window.location.hostname;
 
 const APP_OPENS_WITHIN = 1200;
 
-export async function openMapApp({app, web}: MapLinks) {
-  const onPhone = window.matchMedia('(pointer: coarse)').matches;
-  if (!onPhone) return void window.open(web, '_blank', 'noopener,noreferrer');
+/** Never in the app's own tab. Rejects when the browser blocks a new one. */
+export async function openWebMap({web}: MapLinks) {
+  // With "noopener", a blocked tab could not be told from an opened one.
+  const tab = window.open(web, '_blank');
+  if (!tab) throw new Error('The browser blocked a new tab');
+  tab.opener = null;
+}
 
-  // A browser does not say whether an app took a link, but the page loses focus when one does.
-  window.open(app, '_self');
-  await new Promise(resolve => setTimeout(resolve, APP_OPENS_WITHIN));
-  // This long after the tap, a new tab would be blocked.
-  if (document.hasFocus()) window.open(web, '_self');
+export async function openMapApp(links: MapLinks) {
+  if (window.matchMedia('(pointer: coarse)').matches) {
+    // A browser does not say whether an app took a link, but the page loses focus when one does.
+    let taken = false;
+    window.addEventListener('blur', () => (taken = true), {once: true});
+    window.open(links.app, '_self');
+    await new Promise(resolve => setTimeout(resolve, APP_OPENS_WITHIN));
+    if (taken || !document.hasFocus()) return;
+  }
+  await openWebMap(links);
 }

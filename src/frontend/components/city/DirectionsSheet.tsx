@@ -10,9 +10,10 @@ import {useUserPosition} from '../../hooks/useUserPosition';
 import {Button} from '../Button';
 import {ModalSheet} from '../ModalSheet';
 import {showToast} from '../../stores/toast';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {sharedMessages} from '../../wording/sharedMessages';
-import {APP_ID, openMapApp} from '../../platform/openMapApp';
+import {logFailure} from '../../platform/failureLog';
+import {APP_ID, openMapApp, openWebMap} from '../../platform/openMapApp';
 
 const m = defineMessages({
   naver: {id: 'directions.naver', defaultMessage: 'Naver Map'},
@@ -21,7 +22,25 @@ const m = defineMessages({
     id: 'directions.failed',
     defaultMessage: 'Couldn’t open a map app or a browser.',
   },
+  noApp: {id: 'directions.noApp', defaultMessage: 'The map app didn’t open.'},
+  website: {
+    id: 'directions.website',
+    defaultMessage: 'Open its website',
+    description: 'A button beside “The map app didn’t open.”',
+  },
 });
+
+/** A browser may allow a new tab only straight after a tap, so this asks for one. */
+function offerWebsite(links: MapLinks) {
+  showToast(m.noApp, undefined, {
+    label: m.website,
+    onPress: () =>
+      void openWebMap(links).catch(error => {
+        logFailure('Opening a map', error);
+        showToast(m.failed);
+      }),
+  });
+}
 
 export function DirectionsSheet({
   stops,
@@ -41,7 +60,7 @@ export function DirectionsSheet({
 
   function open(links: MapLinks) {
     onClose();
-    openMapApp(links).catch(() => showToast(m.failed));
+    openMapApp(links).catch(() => offerWebsite(links));
   }
 
   return (

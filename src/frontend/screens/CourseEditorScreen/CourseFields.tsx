@@ -5,7 +5,7 @@ import type {CourseProblems} from '../../../core/courses';
 import {PickerField} from '../../components/PickerField';
 import {SourceTag} from '../../components/city/SourceTag';
 import {TextField} from '../../components/TextField';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {MARGIN} from '../../lib/theme';
 import {Field} from './Field';
 import type {CourseForm} from './useCourseDraft';
@@ -58,6 +58,7 @@ export function CourseFields({
                   label={intl.formatMessage(m[part])}
                   value={field.value}
                   onChange={field.onChange}
+                  onClear={() => field.onChange('')}
                 />
               )}
             />

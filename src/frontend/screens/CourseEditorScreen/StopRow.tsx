@@ -5,15 +5,21 @@ import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';
-import {defineMessages} from '../../wording/defineMessages';
-import {nameOf} from '../../wording/placeNames';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {useStopName} from '../../hooks/useStopName';
+import {spokenSiteName} from '../../wording/forecastWords';
 import {MARGIN, TARGET} from '../../lib/theme';
-import {momentText} from '../../wording/timeWords';
+import {momentText} from '../../../core/wording/timeWords';
 import {touchAction} from '../../platform/touchAction';
 import {ArrivalLevel} from './ArrivalLevel';
 
 const m = defineMessages({
-  arrive: {id: 'stop.arrive', defaultMessage: 'Arrive {time}'},
+  arrive: {
+    id: 'stop.arrive',
+    defaultMessage: 'Arrive {time}',
+    description:
+      '{time} is such as "14:30", with a day when it is not the departure’s',
+  },
   stay: {id: 'stop.stay', defaultMessage: 'Stay {minutes} min'},
   shorter: {id: 'stop.shorter', defaultMessage: 'Shorter stay'},
   longer: {id: 'stop.longer', defaultMessage: 'Longer stay'},
@@ -52,7 +58,9 @@ export function StopRow({
 }: Props) {
   const intl = useIntl();
   const {colors} = useTheme();
-  const name = `${index + 1}. ${nameOf(intl, stop)}`;
+  const stopName = useStopName();
+  const name = `${index + 1}. ${stopName(stop)}`;
+  const spoken = stop.kind === 'site' && spokenSiteName(intl, stop.nameKo);
   const minutes = stop.stayMinutes;
 
   return (
@@ -70,6 +78,11 @@ export function StopRow({
       <View style={styles.line}>
         <View style={styles.texts}>
           <Text variant="heading">{name}</Text>
+          {spoken && (
+            <Text variant="detail" tone="muted">
+              {spoken}
+            </Text>
+          )}
           {!Number.isNaN(arrival) && (
             <>
               <Text variant="detail" tone="muted">

@@ -2,18 +2,24 @@ import type {RouteProp} from '@react-navigation/native';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
-import {DEFAULT_STAY_MINUTES, MAX_STOPS} from '../../../core/courses';
+import {
+  DEFAULT_STAY_MINUTES,
+  MAX_STOPS,
+  type Course,
+} from '../../../core/courses';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconButton} from '../../components/IconButton';
 import {Page} from '../../components/Page';
 import {courseActions, useCourses} from '../../stores/courses';
+import {orTellUnsaved} from '../../stores/createStoredState';
 import {showToast} from '../../stores/toast';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {sharedMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
 import type {StackParams} from '../../navigation/routes';
 import {CourseFields} from './CourseFields';
+import {GoneCourse} from './GoneCourse';
 import {PlacePicker} from './PlacePicker';
 import {problemMessages} from './problemMessages';
 import {StopList} from './StopList';
@@ -24,10 +30,6 @@ const m = defineMessages({
   edit: {id: 'course.edit', defaultMessage: 'Edit course'},
   addStop: {id: 'course.addStop', defaultMessage: 'Add a stop'},
   save: {id: 'course.save', defaultMessage: 'Save'},
-  saveFailed: {
-    id: 'course.saveFailed',
-    defaultMessage: 'Couldn’t save. The storage may be full.',
-  },
   deleteCourse: {id: 'course.delete', defaultMessage: 'Delete course'},
   deleteText: {
     id: 'course.deleteText',
@@ -49,11 +51,17 @@ export function CourseEditorScreen({
 }: {
   route: RouteProp<StackParams, 'CourseEditor'>;
 }) {
-  const intl = useIntl();
   const [saved] = useState(() =>
     useCourses.getState().courses.find(course => course.id === route.params.id),
   );
+  if (!saved && route.params.id !== 'new') return <GoneCourse />;
+  return <CourseEditor saved={saved} />;
+}
+
+function CourseEditor({saved}: {saved: Course | undefined}) {
+  const intl = useIntl();
   const [picking, setPicking] = useState(false);
+  const [hasPicked, setHasPicked] = useState(false);
   const [deleting, setDeleting] = useState(false);
   const draft = useCourseDraft(saved);
   const leaving = useLeaveGuard({
@@ -75,16 +83,14 @@ export function CourseEditorScreen({
   function addStop() {
     if (draft.stops.length >= MAX_STOPS)
       showToast(problemMessages.tooManyStops);
-    else setPicking(true);
+    else {
+      setPicking(true);
+      setHasPicked(true);
+    }
   }
 
-  function save() {
-    try {
-      draft.save();
-      leaving.finish();
-    } catch {
-      showToast(m.saveFailed);
-    }
+  function leaveAfter(change: () => void) {
+    if (orTellUnsaved(change)) leaving.finish();
   }
 
   return (
@@ -104,12 +110,13 @@ export function CourseEditorScreen({
         <Button
           label={intl.formatMessage(m.save)}
           disabled={Object.keys(draft.problems).length > 0}
-          onPress={save}
+          onPress={() => leaveAfter(draft.save)}
           style={styles.save}
         />
       }>
       <StopList
         draft={draft}
+        atEnd={hasPicked}
         header={
           <CourseFields control={draft.control} problems={draft.problems} />
         }
@@ -137,10 +144,7 @@ export function CourseEditorScreen({
           title={intl.formatMessage(m.deleteCourse)}
           text={intl.formatMessage(m.deleteText, {name: saved.name})}
           confirmLabel={intl.formatMessage(sharedMessages.delete)}
-          onConfirm={() => {
-            courseActions.remove(saved.id);
-            leaving.finish();
-          }}
+          onConfirm={() => leaveAfter(() => courseActions.remove(saved.id))}
           onClose={() => setDeleting(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 
 export const problemMessages = defineMessages({
   nameMissing: {
@@ -20,6 +20,10 @@ export const problemMessages = defineMessages({
   tooFewStops: {
     id: 'course.tooFewStops',
     defaultMessage: 'A course needs at least 2 stops.',
+  },
+  repeatedStop: {
+    id: 'course.repeatedStop',
+    defaultMessage: 'The same place can’t come twice in a row.',
   },
   tooManyStops: {
     id: 'course.tooManyStops',

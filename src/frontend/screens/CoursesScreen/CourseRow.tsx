@@ -7,11 +7,12 @@ import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {nameOf} from '../../wording/placeNames';
+import {useStopName} from '../../hooks/useStopName';
 import {sharedMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
-import {dateText} from '../../wording/timeWords';
+import {dateSeenFrom} from '../../../core/wording/timeWords';
 
 export function CourseRow({
   course,
@@ -23,6 +24,8 @@ export function CourseRow({
   const intl = useIntl();
   const navigation = useNavigation();
   const {colors} = useTheme();
+  const {now} = useCity();
+  const stopName = useStopName();
   const departAt = Date.parse(course.departAt);
   return (
     <View
@@ -35,9 +38,9 @@ export function CourseRow({
         style={styles.summary}>
         <View style={styles.texts}>
           <Text variant="heading">{course.name}</Text>
-          <Text variant="detail">{`${dateText(intl, seoulDate(departAt))} ${seoulClock(departAt)}`}</Text>
+          <Text variant="detail">{`${dateSeenFrom(intl, seoulDate(departAt), now)} ${seoulClock(departAt)}`}</Text>
           <Text variant="detail" tone="muted">
-            {course.stops.map(stop => nameOf(intl, stop)).join(' → ')}
+            {course.stops.map(stopName).join(' → ')}
           </Text>
         </View>
         <Icon name="chevron-forward" tone="muted" />

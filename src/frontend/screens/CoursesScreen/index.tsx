@@ -8,7 +8,7 @@ import {List} from '../../components/List';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
 import {useCourses} from '../../stores/courses';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {CourseRow} from './CourseRow';
 import {DirectionsSheet} from '../../components/city/DirectionsSheet';

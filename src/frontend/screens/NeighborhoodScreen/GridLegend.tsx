@@ -5,8 +5,8 @@ import {CELL_EDGE, cellShades} from '../../components/map/circles';
 import {SourceTag} from '../../components/city/SourceTag';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';
-import {defineMessages} from '../../wording/defineMessages';
-import {fullDateText} from '../../wording/timeWords';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {fullDateText} from '../../../core/wording/timeWords';
 
 const m = defineMessages({
   unit: {

@@ -1,12 +1,13 @@
+import {useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Notice} from '../../components/Notice';
 import {Awaiting} from '../../components/Awaiting';
 import {useGrid} from '../../hooks/api/grid';
 import type {Area} from '../../lib/area';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {sharedMessages} from '../../wording/sharedMessages';
-import {fullDateText} from '../../wording/timeWords';
+import {fullDateText} from '../../../core/wording/timeWords';
 import {GridLegend} from './GridLegend';
 import {GridMap} from './GridMap';
 
@@ -25,14 +26,27 @@ const m = defineMessages({
   },
 });
 
-export function PopulationGrid({area, width}: {area: Area; width: number}) {
+type Props = {
+  area: Area;
+  width: number;
+  /** Called when its spinner is laid out, and when what replaces that is, but at no later resize. */
+  onAppear?: () => void;
+};
+
+export function PopulationGrid({area, width, onAppear}: Props) {
   const intl = useIntl();
   const {data: cells, isError, isPending, refetch} = useGrid(area.id);
   const dataDate = cells?.[0]?.dataDate;
   const retry = () => void refetch();
+  const laidOutPending = useRef<boolean>(undefined);
+
+  function onLayout() {
+    if (laidOutPending.current !== isPending) onAppear?.();
+    laidOutPending.current = isPending;
+  }
 
   return (
-    <View testID="population-grid" style={styles.grid}>
+    <View testID="population-grid" onLayout={onLayout} style={styles.grid}>
       {isPending && <Awaiting error={null} onRetry={retry} />}
       {isError && (
         <Notice

@@ -5,12 +5,12 @@ import {REGIONS, type Region} from '../../../core/regions';
 import {Button} from '../../components/Button';
 import {ChoiceGroup} from '../../components/ChoiceGroup';
 import {ModalSheet} from '../../components/ModalSheet';
-import {defineMessages} from '../../wording/defineMessages';
-import {inLanguage, nameOf, regionText} from '../../wording/placeNames';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {regionChoiceText} from '../../wording/forecastWords';
+import {inLanguage, nameOf} from '../../wording/placeNames';
 
 const m = defineMessages({
   region: {id: 'weekend.region', defaultMessage: 'Region'},
-  all: {id: 'weekend.allRegions', defaultMessage: 'All regions'},
 });
 
 type Props = {
@@ -21,12 +21,13 @@ type Props = {
 export function RegionFilter({region, onChoose}: Props) {
   const intl = useIntl();
   const [open, setOpen] = useState(false);
-  const all = intl.formatMessage(m.all);
+  const [chosenTop, setChosenTop] = useState(0);
   const provinceOf = (each: Region) =>
     inLanguage(intl, each.province, each.provinceKo);
 
   function choose(code: string | undefined) {
     setOpen(false);
+    setChosenTop(0);
     onChoose(code);
   }
 
@@ -35,17 +36,18 @@ export function RegionFilter({region, onChoose}: Props) {
       <Button
         kind="secondary"
         icon="filter"
-        label={region ? regionText(intl, region) : all}
+        label={regionChoiceText(intl, region)}
         testID="region-filter"
         onPress={() => setOpen(true)}
       />
       {open && (
         <ModalSheet
           title={intl.formatMessage(m.region)}
+          scrollTo={chosenTop}
           onClose={() => setOpen(false)}>
           <Button
             kind={region ? 'muted' : 'primary'}
-            label={all}
+            label={regionChoiceText(intl)}
             onPress={() => choose(undefined)}
           />
           {[...new Set(REGIONS.map(provinceOf))].map(province => (
@@ -57,6 +59,10 @@ export function RegionFilter({region, onChoose}: Props) {
               ).map(each => ({value: each.code, label: nameOf(intl, each)}))}
               chosen={region?.code}
               onChoose={choose}
+              onLayout={({nativeEvent: {layout}}) => {
+                if (region && provinceOf(region) === province)
+                  setChosenTop(layout.y);
+              }}
             />
           ))}
         </ModalSheet>

@@ -3,16 +3,19 @@ import {FORECAST_LEVELS} from '../../../core/levels';
 import type {Region} from '../../../core/regions';
 import type {TouristForecast} from '../../../core/wire/outings';
 import type {Source} from '../../../core/wire/status';
-import {levelWord, sourceText} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
+import {levelWord, sourceText} from '../../../core/wording/levelWords';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {weekendLink} from '../../platform/links';
-import {regionText, siteRegionText} from '../../wording/placeNames';
-import {dateText} from '../../wording/timeWords';
+import {siteRegionText} from '../../wording/placeNames';
+import {regionChoiceText, spokenSiteName} from '../../wording/forecastWords';
+import {dateSeenFrom} from '../../../core/wording/timeWords';
 
 const m = defineMessages({
   title: {
     id: 'weekend.summaryTitle',
-    defaultMessage: 'Quietest sites forecast for {date}',
+    defaultMessage:
+      'The quietest {count} of {total, number} sites forecast for {date}',
+    description: 'Heads a shared list of {count} tourist sites',
   },
 });
 
@@ -23,12 +26,13 @@ type Shared = {
   date: string;
   region: Region | undefined;
   source: Source | undefined;
+  now: number;
 };
 
 /** Neither distances nor their order go into it, as both would tell where the phone is. */
 export function forecastSummary(
   intl: IntlShape,
-  {forecasts, date, region, source}: Shared,
+  {forecasts, date, region, source, now}: Shared,
 ): string {
   const quietest = [...forecasts]
     .sort(
@@ -39,16 +43,25 @@ export function forecastSummary(
     )
     .slice(0, SITES_SHARED);
   const heading = [
-    intl.formatMessage(m.title, {date: dateText(intl, date)}),
-    region && regionText(intl, region),
+    intl.formatMessage(m.title, {
+      count: quietest.length,
+      total: forecasts.length,
+      date: dateSeenFrom(intl, date, now),
+    }),
+    regionChoiceText(intl, region),
     sourceText(intl, source, 'other'),
   ];
   return [
     heading.filter(Boolean).join(' · '),
-    ...quietest.map(
-      site =>
-        `• ${site.siteName}${region ? '' : ` (${siteRegionText(intl, site)})`}: ${levelWord(intl, site.level)}`,
-    ),
+    ...quietest.map(site => {
+      const about = [
+        spokenSiteName(intl, site.siteName),
+        !region && siteRegionText(intl, site),
+      ]
+        .filter(Boolean)
+        .join(' · ');
+      return `• ${site.siteName}${about && ` (${about})`}: ${levelWord(intl, site.level)}`;
+    }),
     weekendLink(date, region?.code),
   ].join('\n');
 }

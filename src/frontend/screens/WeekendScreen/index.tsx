@@ -1,38 +1,36 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import * as v from 'valibot';
-import {CITY_HALL} from '../../../core/geometry';
 import {REGIONS_BY_CODE} from '../../../core/regions';
 import {seoulDate} from '../../../core/seoulTime';
-import {nearestFirst, openingDate} from '../../../core/weekend';
+import {openingDate} from '../../../core/weekend';
 import {DateSchema} from '../../../core/wire/fields';
 import {ChoiceRow} from '../../components/ChoiceRow';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {List} from '../../components/List';
 import {Page} from '../../components/Page';
-import {Awaiting} from '../../components/Awaiting';
-import {PageMessage} from '../../components/PageMessage';
 import {SourceTag} from '../../components/city/SourceTag';
 import {Text} from '../../components/Text';
 import {useCity} from '../../contexts/CityContext';
 import {useForecastDates, useForecasts} from '../../hooks/api/forecasts';
 import {useUserPosition} from '../../hooks/useUserPosition';
-import {defineMessages} from '../../wording/defineMessages';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {share} from '../../services/share';
 import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
-import {dateText} from '../../wording/timeWords';
+import {dateSeenFrom} from '../../../core/wording/timeWords';
+import {failureKindOf} from '../../lib/failures';
 import type {TabParams} from '../../navigation/routes';
 import {forecastSummary} from './forecastSummary';
+import {NoSites} from './NoSites';
 import {RegionFilter} from './RegionFilter';
 import {SiteRow} from './SiteRow';
+import {useSites} from './useSites';
 
 const m = defineMessages({
   date: {id: 'weekend.date', defaultMessage: 'Date'},
-  share: {id: 'weekend.share', defaultMessage: 'Share'},
   ownPeak: {
     id: 'weekend.ownPeak',
     defaultMessage: 'A level compares a site with its own peak.',
@@ -45,6 +43,10 @@ const m = defineMessages({
     id: 'weekend.offline',
     defaultMessage: 'Offline — showing the saved forecast',
   },
+  notUpdated: {
+    id: 'weekend.notUpdated',
+    defaultMessage: 'Couldn’t update — showing the saved forecast',
+  },
 });
 
 export function WeekendScreen({
@@ -54,31 +56,17 @@ export function WeekendScreen({
   const intl = useIntl();
   const {now, source} = useCity();
   const {position} = useUserPosition();
-  const datesQuery = useForecastDates();
+  const today = seoulDate(now);
 
-  const dates = (datesQuery.data ?? []).filter(date => date >= seoulDate(now));
-  const date = v.is(DateSchema, params?.date)
-    ? params.date
-    : openingDate(dates, now);
+  const dates = (useForecastDates().data ?? []).filter(date => date >= today);
+  const date =
+    v.is(DateSchema, params?.date) && params.date >= today
+      ? params.date
+      : openingDate(dates, now);
   const region = REGIONS_BY_CODE.get(params?.region ?? '');
-  const {data: forecasts, error, refetch} = useForecasts(date);
-
-  const sorted = useMemo(
-    () => nearestFirst(forecasts ?? [], position ?? CITY_HALL),
-    [forecasts, position],
-  );
-  const sites = useMemo(
-    () =>
-      region
-        ? sorted.filter(({forecast}) => forecast.regionCode === region.code)
-        : sorted,
-    [sorted, region],
-  );
-
-  function retry() {
-    void datesQuery.refetch();
-    void refetch();
-  }
+  const forecasts = useForecasts(date);
+  const {error, retry} = forecasts;
+  const {rows, waiting} = useSites(forecasts, region, position);
 
   const filters = (
     <View style={styles.filters}>
@@ -92,9 +80,11 @@ export function WeekendScreen({
           .join(' ')}
       </Text>
       <SourceTag values="other" />
-      {error && forecasts && (
+      {error && rows.length > 0 && (
         <Notice
-          text={intl.formatMessage(m.offline)}
+          text={intl.formatMessage(
+            failureKindOf(error) === 'offline' ? m.offline : m.notUpdated,
+          )}
           action={{
             label: intl.formatMessage(sharedMessages.retry),
             onPress: retry,
@@ -110,15 +100,16 @@ export function WeekendScreen({
       headerAction={
         <IconButton
           icon="share-outline"
-          label={intl.formatMessage(m.share)}
-          disabled={sites.length === 0}
+          label={intl.formatMessage(sharedMessages.share)}
+          disabled={waiting || rows.length === 0}
           onPress={() =>
             share(
               forecastSummary(intl, {
-                forecasts: sites.map(site => site.forecast),
+                forecasts: rows.map(row => row.forecast),
                 date,
                 region,
                 source,
+                now,
               }),
             )
           }
@@ -129,27 +120,22 @@ export function WeekendScreen({
         inset={MARGIN}
         choices={[...new Set([...dates, date])]
           .sort()
-          .map(value => ({value, label: dateText(intl, value)}))}
+          .map(value => ({value, label: dateSeenFrom(intl, value, now)}))}
         chosen={date}
         onChoose={chosen => navigation.setParams({date: chosen})}
       />
       <List
-        data={sites}
+        data={rows}
         keyExtractor={({forecast}) => forecast.siteId}
-        renderItem={({item}) => (
-          <SiteRow forecast={item.forecast} km={item.km} />
+        renderItem={({item, index}) => (
+          <SiteRow
+            {...item}
+            firstRough={item.forecast.rough && !rows[index - 1]?.forecast.rough}
+            waiting={waiting}
+          />
         )}
         ListHeaderComponent={filters}
-        ListEmptyComponent={
-          forecasts ? (
-            <PageMessage
-              icon="calendar-outline"
-              text={intl.formatMessage(sharedMessages.noForecast)}
-            />
-          ) : (
-            <Awaiting error={error} onRetry={retry} />
-          )
-        }
+        ListEmptyComponent={<NoSites {...forecasts} />}
       />
     </Page>
   );
