@@ -36,8 +36,5 @@ export const forecastsOn = (date: string) => ({
   keep: 3,
 });
 
-export const regionForecastsOn = (date: string, region: string) =>
-  resourceOf(API.forecasts, {date, region});
-
 export const reportCountsOf = (neighborhoodId: string) =>
   resourceOf(API.reportCounts, {neighborhoodId});

@@ -1,12 +1,11 @@
 import {type IntlShape} from 'react-intl';
 import type {Reading} from '../../core/freshness';
 import type {Level} from '../../core/levels';
-import {weekdayOf, type Slot} from '../../core/seoulTime';
 import type {Trend} from '../../core/trend';
 import {compareWithUsual, type Typical} from '../../core/typical';
 import {levelWord} from '../../core/wording/levelWords';
 import {defineMessages} from './defineMessages';
-import {momentText, weekdayName} from './timeWords';
+import {momentText} from './timeWords';
 
 export {levelWord, sourceText} from '../../core/wording/levelWords';
 
@@ -53,11 +52,6 @@ const m = defineMessages({
       'What was recorded for an hour of the week; never a prediction',
   },
   notEnough: {id: 'crowd.notEnough', defaultMessage: 'Not enough data'},
-  recorded: {
-    id: 'crowd.recorded',
-    defaultMessage:
-      '{count, plural, one {# {weekday}} other {# {weekday}s}} recorded',
-  },
   headCount: {
     id: 'crowd.headCount',
     defaultMessage: '{range} people · measured {time}',
@@ -121,16 +115,4 @@ export function usualText(intl: IntlShape, level: Level | undefined): string {
   return intl.formatMessage(m.usually, {
     level: levelWord(intl, level).toLowerCase(),
   });
-}
-
-/** "Usually busy · 9 Fridays recorded" */
-export function recordedText(
-  intl: IntlShape,
-  typical: Typical | null | undefined,
-  slot: Slot,
-): string {
-  const usual = usualText(intl, typical?.level);
-  if (!typical) return usual;
-  const weekday = weekdayName(intl, weekdayOf(slot), 'long');
-  return `${usual} · ${intl.formatMessage(m.recorded, {count: typical.dayCount, weekday})}`;
 }

@@ -117,10 +117,7 @@ function NeighborhoodPage({area}: {area: Area}) {
           </View>
           <TypicalCharts area={area} verdict={verdict} width={width} />
           <ReportCounts areaId={area.id} />
-          <View
-            onLayout={() =>
-              revealingGrid.current && scroller.current?.scrollToEnd()
-            }>
+          <View>
             <ToggleRow
               strong
               label={intl.formatMessage(m.grid)}
@@ -130,7 +127,15 @@ function NeighborhoodPage({area}: {area: Area}) {
                 setGridShown(on);
               }}
             />
-            {gridShown && <PopulationGrid area={area} width={width} />}
+            {gridShown && (
+              <PopulationGrid
+                area={area}
+                width={width}
+                onAppear={() =>
+                  revealingGrid.current && scroller.current?.scrollToEnd()
+                }
+              />
+            )}
           </View>
         </View>
       </ScrollView>
