@@ -54,8 +54,9 @@ function parseHeadCount(cell: string) {
 
 /** Reads rows of bytes under the given header; null is no reading. A fault's message names the column and the value. */
 export function createRowReader(header: string[], rules: RowRules) {
-  function reader<Value>(name: Column, parse: (cell: string) => Value) {
-    const index = placeOfColumn(header, name);
+  function reader<Value>(column: Column, parse: (cell: string) => Value) {
+    const index = placeOfColumn(header, column);
+    const name = header[index];
     // A few hundred values make up nearly every cell of a file.
     const known = new Map<string, Value>();
     return (cells: string[]) => {
