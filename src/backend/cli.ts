@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import {Command, Option} from 'commander';
 import {version} from '../../package.json';
+import {slowPollWarning} from './crowds/slowPollWarning';
 import {loadEnvFile} from './envFile';
 import {OperatorError, reasonOf} from './errors';
 import {exportCommand, importCommand} from './history/commands';
@@ -44,6 +45,8 @@ async function serve() {
   if (settings.source === 'live' && settings.RECORDING) {
     console.log('RECORDING is ignored, because SEOUL_API_KEY is set.');
   }
+  const warning = slowPollWarning(settings.POLL_SECONDS);
+  if (warning) console.log(warning);
   const server = await startServer(settings, {log: console.log});
   server.runJobs();
 

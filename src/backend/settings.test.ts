@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {expect, test} from 'vitest';
+import {slowPollWarning} from './crowds/slowPollWarning';
 import {parseEnvFile} from './envFile';
 import {createRedactor} from './log';
 import {readSettings, SETTING_NAMES} from './settings';
@@ -42,6 +43,14 @@ test.each([
   [Buffer.from(ENV, 'utf16le').toString(), 'UTF-8'],
 ])('a .env that would lose a setting is refused (%#)', (text, message) => {
   expect(() => parseEnvFile(text)).toThrow(message);
+});
+
+test('a slow poll is told what it will cost', () => {
+  expect([60, 300, 600].map(slowPollWarning)).toEqual(Array(3).fill(undefined));
+  expect(slowPollWarning(900)).toMatch(/slow. A typical hour .* 2 weeks/);
+  expect(slowPollWarning(10_800)).toMatch(
+    /92% of the time.*18 weeks.*never.*trend/,
+  );
 });
 
 test('a key chooses the live source, and otherwise a recording its own', () => {

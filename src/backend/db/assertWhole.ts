@@ -9,32 +9,35 @@ async function numberFrom(db: Db, query: SQL) {
   return rows[0]?.value ?? 0;
 }
 
-/** The planner is told which way to go, so that the rows and their index are each read. */
-function countWithout(db: Db, scan: 'seqscan' | 'indexscan', query: SQL) {
+/** Each table's count of rows, the system's included, with the planner kept from one kind of scan. */
+function countRowsWithout(db: Db, scan: 'seqscan' | 'indexscan') {
   return db.transaction(async transaction => {
+    const {rows: tables} = await transaction.execute<{
+      name: string;
+      isOurs: boolean;
+    }>(sql`
+      select tablename as name, schemaname = 'public' as "isOurs"
+      from pg_tables where schemaname in ('public', 'pg_catalog')`);
     await transaction.execute(sql.raw(`set local enable_${scan} = off`));
-    return numberFrom(transaction, query);
+    const counts = new Map<string, number>();
+    for (const {name, isOurs} of tables) {
+      // Long values are stored apart, and a cast reads them. A reading has none.
+      const readsValues = scan === 'indexscan' && isOurs && name !== 'readings';
+      const query = sql`select count(${sql.raw(readsValues ? 'whole::text' : '*')}) from ${sql.identifier(name)} as whole`;
+      counts.set(name, await numberFrom(transaction, query));
+    }
+    return counts;
   });
 }
 
-/** Reads every table through, and returns each one's count of rows. */
 async function countRows(db: Db) {
-  const {rows: tables} = await db.execute<{name: string}>(
-    sql`select tablename as name from pg_tables where schemaname = 'public'`,
-  );
-  const counts = new Map<string, number>();
-  for (const {name} of tables) {
-    const count = (what: string) =>
-      sql`select count(${sql.raw(what)}) from ${sql.identifier(name)} as whole`;
-    // Long values are stored apart, and a cast reads them. A reading has none.
-    const everyValue = name === 'readings' ? '*' : 'whole::text';
-    const inTable = await countWithout(db, 'indexscan', count(everyValue));
-    if (inTable !== (await countWithout(db, 'seqscan', count('*')))) {
+  const inTables = await countRowsWithout(db, 'indexscan');
+  for (const [name, inIndex] of await countRowsWithout(db, 'seqscan')) {
+    if (inIndex !== inTables.get(name)) {
       throw new Error(`the table ${name} and its index disagree`);
     }
-    counts.set(name, inTable);
   }
-  return counts;
+  return inTables;
 }
 
 /** Throws when a database that opens has lost part of what it holds, as after a power cut. */

@@ -99,7 +99,7 @@ test.each([
   ['no PG_VERSION', folder => rm(join(folder, 'PG_VERSION'))],
   ['its readings emptied', empty('readings')],
   ['its totals emptied', empty('day_totals')],
-  ['an index emptied', empty('snapshots_pkey')],
+  ['an index emptied', empty('pg_attribute_relid_attnam_index')],
 ])(
   'a database with %s is set aside and rebuilt from the day files',
   async (_, damage) => {

@@ -6,11 +6,14 @@ import {archiveOf, waitingRoomOf} from './dayFiles';
 import type {Measurement} from './measurement';
 import {storeReadings} from './storeReadings';
 
+/** A stop may wait on a hung database for longer than its supervisor does. */
+const PUT_AWAY_WITHIN_MS = 3000;
+
 export type Recorder = ReturnType<typeof createRecorder>;
 
 /** Takes each sweep into the history, without ever waiting for the database. */
 export function createRecorder(context: Context) {
-  const {db, settings, inventsHistory, log} = context;
+  const {db, settings, inventsHistory, log, stopping} = context;
   const archive = archiveOf(context);
   const unfiled = createBacklog();
   const unstored = createBacklog();
@@ -31,6 +34,21 @@ export function createRecorder(context: Context) {
       cannotFile = true;
     }
   }
+
+  /** At a stop, puts what the database has not taken where the next start finds it. */
+  async function putAway() {
+    const files = archive ?? waitingRoomOf(context);
+    const count = spelled(unstored.size());
+    if (!files || unstored.size() === 0) return;
+    await unstored.drain(files.add).then(
+      () =>
+        log(`${count} readings wait in ${files.folder} for the next start.`),
+      error => log(`Up to ${count} readings are lost: ${reasonOf(error)}`),
+    );
+  }
+  stopping.addEventListener('abort', () =>
+    setTimeout(putAway, PUT_AWAY_WITHIN_MS).unref(),
+  );
 
   return {
     backlog: unstored.size,
@@ -57,17 +75,6 @@ export function createRecorder(context: Context) {
       });
       return stored;
     },
-
-    /** At a stop, puts what the database has not taken where the next start finds it. */
-    async putAway() {
-      const files = archive ?? waitingRoomOf(context);
-      const count = spelled(unstored.size());
-      if (!files || unstored.size() === 0) return;
-      await unstored.drain(files.add).then(
-        () =>
-          log(`${count} readings wait in ${files.folder} for the next start.`),
-        error => log(`Up to ${count} readings are lost: ${reasonOf(error)}`),
-      );
-    },
+    putAway,
   };
 }
