@@ -2,8 +2,16 @@ import {hasHangul, initialsOf, keyOf, wordsOf} from './keys';
 import {KIND_WORDS} from './kindWords';
 import {wordOf, type Word} from './searchIndex';
 
-/** One way to read a query. A place may lack the words that only describe it. */
-export type Reading = {naming: Word[]; describing: Word[]};
+/** One way to read a query. */
+export type Reading = {
+  naming: Word[];
+  /** Too short to find a place by, such as a word just begun. They narrow what the others find. */
+  brief: Word[];
+  /** A place may lack these: Station, 동, a kind. */
+  describing: Word[];
+};
+
+const SHORTEST_NAMING = 4;
 
 /** More words than any name has; the rest would only cost time. */
 const MAX_WORDS = 10;
@@ -55,6 +63,23 @@ function splitUp(word: string, isName: (key: string) => boolean): string[] {
   return afterName ? [word.slice(0, afterName), word.slice(afterName)] : [word];
 }
 
+function sorted(words: Word[]): Reading {
+  const described = words.filter(
+    ({key}) => DESCRIBING.has(key) || /^\d+$/.test(key),
+  );
+  const describing = described.length < words.length ? described : [];
+  const rest = words.filter(word => !describing.includes(word));
+  const longest = Math.max(...rest.map(({key}) => key.length));
+  const naming = rest.filter(
+    ({key}) => key.length >= Math.min(SHORTEST_NAMING, longest),
+  );
+  return {
+    naming,
+    brief: rest.filter(word => !naming.includes(word)),
+    describing,
+  };
+}
+
 /** The query as one name, then word by word. Punctuation alone has no reading. */
 export function readingsOf(
   query: string,
@@ -66,7 +91,11 @@ export function readingsOf(
     .filter(keyOf);
   if (typed.length === 0) return [];
   const joined = typed.join('');
-  const asOne = (key: string) => ({naming: [wordOf(key)], describing: []});
+  const asOne = (key: string) => ({
+    naming: [wordOf(key)],
+    brief: [],
+    describing: [],
+  });
   const whole = asOne(keyOf(joined));
   if (SOME_INITIALS.test(joined)) return [whole, asOne(initialsOf(joined))];
 
@@ -79,14 +108,5 @@ export function readingsOf(
     .map(wordOf);
   if (words.length === 0 || words[0]?.key === keyOf(joined)) return [whole];
 
-  const describes = ({key}: Word) => DESCRIBING.has(key) || /^\d+$/.test(key);
-  return [
-    whole,
-    words.every(describes)
-      ? {naming: words, describing: []}
-      : {
-          naming: words.filter(word => !describes(word)),
-          describing: words.filter(describes),
-        },
-  ];
+  return [whole, sorted(words)];
 }

@@ -7,7 +7,7 @@ import {
   soundOf,
   wordsOf,
 } from './keys';
-import {FIT, termListOf, type OnFit} from './termList';
+import {FIT, SHORTEST_FREE_SLIP, termListOf, type OnFit} from './termList';
 
 export type Hit<T> = {place: T; foundBy: FoundBy | null};
 
@@ -20,8 +20,8 @@ export type Entry<T> = {
   hits: () => Hit<T>[];
 };
 
-/** What one word of a query costs for each entry, or undefined when none has it. */
-type Costs = number[] | undefined;
+/** The entries that have one word of a query, and what it costs for each; undefined when none has. */
+type Costs = {found: number[]; of: number[]} | undefined;
 export type WordCosts = {inNames: Costs; inContext: Costs};
 
 export type SearchIndex<T> = {
@@ -79,15 +79,16 @@ function finderOf(textsByEntry: string[][], costOf: (fit: number) => number) {
       (term, fit) => {
         const cost = costOf(fit) + extra;
         if (cost === Infinity) return;
-        const lowest = (costs ??= noneFound.slice());
+        const {found, of} = (costs ??= {found: [], of: noneFound.slice()});
         for (const entry of owners[term]!) {
-          if (cost < lowest[entry]!) lowest[entry] = cost;
+          if (of[entry] === Infinity) found.push(entry);
+          if (cost < of[entry]!) of[entry] = cost;
         }
       };
     (byInitials ? initials : spelt).find(key, worstFit, note(0));
     if (sound) sounded.find(sound, FIT.laterStart, note(OTHER_SPELLING));
     if (allowSlip) spelt.findSlipped(key, note(SLIP));
-    if (allowSlip && sound)
+    if (allowSlip && sound && sound.length >= SHORTEST_FREE_SLIP)
       sounded.findSlipped(sound, note(SLIP + OTHER_SPELLING));
     return costs;
   }

@@ -1,4 +1,5 @@
 import {distance} from 'fastest-levenshtein';
+import {textFinderOf} from './textFinder';
 
 /** How well a key fits a term. As with every cost in the search, less is better. */
 export const FIT = {
@@ -14,7 +15,7 @@ const SPLIT_SYLLABLE = 0.25;
 
 const SHORTEST_SLIP = 5;
 /** A shorter key resembles too much, unless it is a whole word with the right first letter. */
-const SHORTEST_FREE_SLIP = 7;
+export const SHORTEST_FREE_SLIP = 7;
 
 const [WORD_EDGE, TERM_EDGE] = [1, 2];
 
@@ -23,32 +24,11 @@ export type TermList = ReturnType<typeof termListOf>;
 
 const isVowel = (letter = '') => letter >= 'ㅏ' && letter <= 'ㅣ';
 
-/** Looks only where a key's rarest pair of letters stands. One letter is found at a word's start. */
-function placeFinderOf(text: string, startsWord: (at: number) => boolean) {
-  const pairAt = (letters: string, at: number) =>
-    (letters.charCodeAt(at) << 16) | letters.charCodeAt(at + 1);
-  const places = new Map<number, number[]>();
-  const note = (letters: number, at: number) =>
-    places.get(letters)?.push(at) ?? places.set(letters, [at]);
-  for (let at = 0; at < text.length - 1; at++) {
-    note(pairAt(text, at), at);
-    if (startsWord(at)) note(pairAt(text[at]!, 0), at);
-  }
-
-  return (key: string, visit: (at: number) => void) => {
-    let [rarest, offset] = [places.get(pairAt(key, 0)), 0];
-    for (let at = 1; rarest && at < key.length - 1; at++) {
-      const next = places.get(pairAt(key, at));
-      if (!next || next.length < rarest.length) [rarest, offset] = [next, at];
-    }
-    for (const at of rarest ?? []) {
-      if (
-        key.length <= 2 ||
-        (at >= offset && text.startsWith(key, at - offset))
-      )
-        visit(at - offset);
-    }
-  };
+function isOneSlip(key: string, other: string): boolean {
+  const edits = distance(key, other);
+  if (edits !== 2) return edits === 1;
+  const at = [...key].findIndex((letter, index) => letter !== other[index]);
+  return other === key.slice(0, at) + key[at + 1] + key[at] + key.slice(at + 2);
 }
 
 /** Terms, each given as the keys of its words. */
@@ -72,7 +52,7 @@ export function termListOf(terms: string[][]) {
     return isVowel(text[to]) ? FIT.start + SPLIT_SYLLABLE : FIT.start;
   }
 
-  const eachPlaceOf = placeFinderOf(text, at => edges[at] !== 0);
+  const eachPlaceOf = textFinderOf(text, at => edges[at] !== 0);
 
   return {
     find(key: string, worstFit: number, onFit: OnFit) {
@@ -86,29 +66,21 @@ export function termListOf(terms: string[][]) {
     findSlipped(key: string, onFit: OnFit) {
       const {length} = key;
       if (length < SHORTEST_SLIP) return;
-      const isSwap = (other: string) => {
-        let at = 0;
-        while (at < length && key[at] === other[at]) at++;
-        return (
-          other === key.slice(0, at) + key[at + 1] + key[at] + key.slice(at + 2)
-        );
-      };
+      const isShort = length < SHORTEST_FREE_SLIP;
       const tryFrom = (from: number) => {
         if (!edges[from]) return;
         for (let to = from + length - 1; to <= from + length + 1; to++) {
-          if (termAt[to] !== termAt[from]) break;
+          if (isShort && !edges[to]) continue;
           if (
-            length < SHORTEST_FREE_SLIP &&
-            !(edges[to] && text[from] === key[0])
-          )
-            continue;
-          const other = text.slice(from, to);
-          const slips = distance(key, other);
-          if (slips === 1 || (slips === 2 && isSwap(other))) {
+            termAt[to] === termAt[from] &&
+            isOneSlip(key, text.slice(from, to))
+          ) {
             onFit(termAt[from]!, fitBetween(from, to));
           }
         }
       };
+      if (isShort) return eachPlaceOf(key.charAt(0), tryFrom);
+
       // One slip leaves whole either what comes before the middle letter or what comes after.
       const middle = Math.floor(length / 2);
       eachPlaceOf(key.slice(0, middle), tryFrom);
