@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {romanised} from './romanised';
 
 test.each([
-  ['경주 불국사', 'Gyeongju Bulguksa'],
+  ['경주 불국사 [유네스코 세계유산]', 'Gyeongju Bulguksa'],
   ['한라산', 'Hallasan'],
   ['성산일출봉', 'Seongsanilchulbong'],
   ['묵호항', 'Mukhohang'],

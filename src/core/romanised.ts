@@ -4,6 +4,9 @@ import {romanize} from 'es-hangul';
 // no n before i or y (Seongsanilchulbong). Romanising either side of such a seam apart does that.
 const SEAM = /([ᆨᆮᆸ](?=ᄒ)|[ᆫᆷᆼ](?=ᄋ[ᅣᅧᅭᅲᅵ]))/g;
 
+/** The tourism body's [유네스코 세계유산] is no part of a name, and says nothing when spelt out. */
+const LISTING = / ?\[유네스코[^\]]*\]/;
+
 function romanisedWord(word: string): string {
   const parts = word.normalize('NFD').replace(SEAM, '$1 ').normalize('NFC');
   const latin = romanize(parts).replaceAll(' ', '');
@@ -13,6 +16,7 @@ function romanisedWord(word: string): string {
 /** "경주 불국사" reads "Gyeongju Bulguksa". What is not Hangul stays as it is. */
 export function romanised(korean: string): string {
   return korean
+    .replace(LISTING, '')
     .replace(/([\w)\]])(?=[가-힣])|([가-힣])(?=[\w([])/g, '$& ')
     .replace(/[가-힣]+/g, romanisedWord);
 }

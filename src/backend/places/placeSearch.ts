@@ -30,6 +30,9 @@ function placeOf({id, name, place}: ForecastSite, region: Region): FoundPlace {
   };
 }
 
+const locatedFirst = (a: FoundPlace, b: FoundPlace) =>
+  Number(a.rough) - Number(b.rough);
+
 export function createPlaceSearch(
   areas: Areas,
   forecasts: Pick<ForecastStore, 'sitesOf'>,
@@ -44,7 +47,9 @@ export function createPlaceSearch(
       if (sites.length === 0) return [];
       const index =
         siteIndexes.get(sites) ??
-        siteIndexOf(sites.map(site => placeOf(site, region)));
+        siteIndexOf(
+          sites.map(site => placeOf(site, region)).sort(locatedFirst),
+        );
       siteIndexes.set(sites, index);
       return [index];
     });

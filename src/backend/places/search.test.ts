@@ -34,7 +34,7 @@ describe('the first result', () => {
     'Myeong-dong': ['을지로', 'Myongdong', 'myung dong', 'shopping', '명동 떡볶이', '명동'.normalize('NFD')],
     'Gangnam Station': ['Kangnam', 'ㄱㄴㅇ', '강ㄴㅇ', '강남역 2번 출구', 'gangnam station exit 11', '강남구'],
     Itaewon: ['Itaewon', '잍', '이탱', '이태우', 'Eetaewon'],
-    Gyeongbokgung: ['고궁', 'Kyongbokkung', 'Gyeongbok Palace', '걍복궁'],
+    Gyeongbokgung: ['고궁', '경복궁역', 'Kyongbokkung', 'Gyeongbok Palace', '걍복궁'],
     Jongno: ['Chongro'],
     Seolleung: ['sunreung'],
   }).flatMap(([name, queries]) => queries.map(query => [query, name])))('for %s is %s', (query, name) => {

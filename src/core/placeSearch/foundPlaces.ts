@@ -18,21 +18,17 @@ function surroundingsOf({locality, localityKo, regionCode}: FoundPlace) {
   ];
 }
 
-/** Sites by their Korean and romanised names, region and province; the located ones first. */
+/** Sites by their Korean and romanised names, region and province. */
 export function siteIndexOf(
   sites: readonly FoundPlace[],
 ): SearchIndex<FoundPlace> {
   return indexOf(
-    [...sites]
-      .sort((a, b) => Number(a.rough) - Number(b.rough))
-      .map(site => {
-        return {
-          names: [site.nameKo, romanised(site.nameKo)],
-          context: surroundingsOf(site),
-          kind: 'place',
-          hits: () => [{place: site, foundBy: null}],
-        };
-      }),
+    sites.map(site => ({
+      names: [site.nameKo, romanised(site.nameKo)],
+      context: surroundingsOf(site),
+      kind: 'place',
+      hits: () => [{place: site, foundBy: null}],
+    })),
   );
 }
 

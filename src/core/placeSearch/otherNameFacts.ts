@@ -198,11 +198,11 @@ export const OTHER_NAME_FACTS: Record<string, Partial<Record<FoundBy['relation']
   POI087: {in: 'Amsa Ecological Park=암사생태공원'},
   POI088: {in: 'King Sejong Statue=세종대왕 동상; Yi Sun-sin Statue=이순신 동상; Sejong Center=세종문화회관'},
   POI089: {
-    alias: 'NMK=국중박',
+    alias: 'NMK=국중박; NMK=국박',
     in: 'National Hangeul Museum=국립한글박물관',
   },
   POI090: {in: 'Nanji Campground=난지캠핑장'},
-  POI091: {in: 'N Seoul Tower=N서울타워; Namsan Tower=남산타워; Namsan Seoul Tower=남산서울타워; Namsan Cable Car=남산 케이블카; Namsangol Hanok Village=남산골한옥마을; Jangchungdan Park=장충단공원; National Theater=국립극장'},
+  POI091: {in: 'N Seoul Tower=N서울타워; N Seoul Tower=엔서울타워; Namsan Tower=남산타워; Namsan Seoul Tower=남산서울타워; Namsan Cable Car=남산 케이블카; Namsangol Hanok Village=남산골한옥마을; Jangchungdan Park=장충단공원; National Theater=국립극장'},
   POI092: {alias: 'Nodeulseom=노들섬'},
   POI093: {
     alias: 'Ttukseom Resort=뚝섬유원지',
@@ -255,7 +255,7 @@ export const OTHER_NAME_FACTS: Record<string, Partial<Record<FoundBy['relation']
   },
   POI126: {alias: 'Yunjung-ro=윤중로; Cherry Blossom Road=여의도 벚꽃길'},
   POI127: {
-    alias: 'Olgong=올공',
+    alias: 'Olgong=올공; Olpak=올팍',
     in: 'KSPO Dome=KSPO돔; Gymnastics Arena=체조경기장; Olympic Hall=올림픽홀; Seoul Baekje Museum=한성백제박물관; SOMA Museum=소마미술관',
   },
   POI128: {

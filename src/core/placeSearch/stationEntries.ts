@@ -34,6 +34,7 @@ export function stationEntries<A extends Neighborhood>(areas: A[]): Entry<A>[] {
 
   function areasAround(station: Station): Hit<A>[] {
     const point = toMetres([station.lng, station.lat]);
+    const isNamesake = ({nameKo}: A) => nameKo.startsWith(station.nameKo);
     let reach = Infinity;
     const measured = [];
     for (const outline of outlines) {
@@ -46,6 +47,7 @@ export function stationEntries<A extends Neighborhood>(areas: A[]): Entry<A>[] {
       .filter(({metres}) => metres <= reach)
       .sort((a, b) => a.metres - b.metres)
       .slice(0, MAX_AREAS)
+      .sort((a, b) => Number(isNamesake(b.place)) - Number(isNamesake(a.place)))
       .map(({place, metres}) => ({
         place,
         foundBy: place.nameKo.startsWith(titleOf(station).nameKo)
