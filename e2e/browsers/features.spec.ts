@@ -50,9 +50,9 @@ test('a refusal that the browser does not report is not asked about again, until
     const locate = navigator.geolocation.getCurrentPosition.bind(
       navigator.geolocation,
     );
-    navigator.geolocation.getCurrentPosition = (found, failed) => {
+    navigator.geolocation.getCurrentPosition = (found, failed, options) => {
       sessionStorage.prompts = Number(sessionStorage.prompts ?? 0) + 1;
-      if (window.allowed) locate(found, failed);
+      if (window.allowed) locate(found, failed, options);
       else failed({code: 1, PERMISSION_DENIED: 1, message: 'Denied'});
     };
   });
@@ -66,8 +66,7 @@ test('a refusal that the browser does not report is not asked about again, until
   await expect(page.getByText(/your browser’s settings/)).toBeVisible();
   await page.evaluate(() => (window.allowed = true));
   await app.button('Enable location').click();
-  await expect(page.getByTestId('user-position')).toBeAttached();
-  await expect(app.button('Enable location')).toBeHidden();
+  await expectCentredOnUser(page);
 });
 
 test('a browser with no optional feature at all still has the map, the slider and every tab', async ({
@@ -137,6 +136,8 @@ const STORAGE_FAULTS = {
       throw new DOMException('Full', 'QuotaExceededError');
     };
   },
+  'missing, as in some web views': () =>
+    Object.defineProperty(window, 'localStorage', {value: null}),
   blocked: () =>
     Object.defineProperty(window, 'localStorage', {
       get() {

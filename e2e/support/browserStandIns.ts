@@ -20,7 +20,10 @@ export function standInHandOffs(page) {
     Object.assign(window, {
       shared: [],
       opened: [],
-      open: url => window.opened.push(url),
+      open(url) {
+        window.opened.push(url);
+        return {};
+      },
     });
     navigator.share = async ({text}) => void window.shared.push(text);
   });

@@ -1,5 +1,7 @@
 import './platform/intlPolyfills';
 import './services/firstRequests';
+// In a browser, it must see the history before React Navigation does.
+import './hooks/useBackPress';
 import {registerRootComponent} from 'expo';
 import {App} from './App';
 import {defineBackgroundTasks} from './background/tasks';

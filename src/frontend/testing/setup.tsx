@@ -2,12 +2,18 @@
 import fc from 'fast-check';
 import 'react-native-gesture-handler/jestSetup';
 import './appState';
+import './worklets';
 
 fc.configureGlobal({seed: 2027, numRuns: 200});
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
+jest.mock('react-native-gesture-handler', () => {
+  const library = jest.requireActual('react-native-gesture-handler');
+  require('./worklets').exemptGesturesOnJs(library.Gesture);
+  return library;
+});
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

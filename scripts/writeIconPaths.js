@@ -10,9 +10,7 @@ const OUTPUT = join(APP, 'components/iconPaths.json');
 const IONICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
 const require = createRequire(import.meta.url);
-const codePoints: Record<string, number> = require(
-  `${IONICONS}/glyphmaps/Ionicons.json`,
-);
+const codePoints = require(`${IONICONS}/glyphmaps/Ionicons.json`);
 const font = opentype.parse(
   new Uint8Array(
     readFileSync(require.resolve(`${IONICONS}/Fonts/Ionicons.ttf`)),
@@ -20,9 +18,9 @@ const font = opentype.parse(
 );
 
 /** Relative steps between whole units, which compress to about half. */
-function compactPath({commands}: opentype.Path): string {
+function compactPath({commands}) {
   let [x, y] = [0, 0];
-  const stepTo = (toX: number, toY: number) => `${toX - x} ${toY - y}`;
+  const stepTo = (toX, toY) => `${toX - x} ${toY - y}`;
   const parts = commands.map(command => {
     if (command.type === 'Z') return '';
     const [toX, toY] = [Math.round(command.x), Math.round(command.y)];
@@ -38,7 +36,7 @@ function compactPath({commands}: opentype.Path): string {
   return parts.join('').replaceAll(' -', '-');
 }
 
-function pathOf(name: string): string {
+function pathOf(name) {
   const codePoint = codePoints[name];
   if (!codePoint) throw new Error(`Ionicons has no icon named ${name}.`);
   const {unitsPerEm, ascender, descender} = font;
