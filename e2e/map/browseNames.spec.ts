@@ -18,6 +18,7 @@ const boxesOf = locator =>
 
 /** Returns the areas' names. */
 async function expectNamesInTheClear({app, page}) {
+  await page.waitForFunction(() => document.fonts.size === 2);
   await app.stillMap();
   const names = await boxesOf(page.getByTestId(/-name$|^line-badge$/));
   const map = page.getByTestId('map');

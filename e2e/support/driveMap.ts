@@ -9,6 +9,20 @@ export function driveMap(page, server) {
       return {scale: a, x: e, y: f};
     });
 
+  /** The picture is neither moved nor scaled once it has been drawn for where the map rests. */
+  const pictureOffset = () =>
+    shapes.first().evaluate(shape => {
+      const ground = shape.closest('[data-testid="map-ground"]');
+      const [picture, surface] = [ground.firstChild, ground.parentNode].map(
+        each => each.getBoundingClientRect(),
+      );
+      return Math.hypot(
+        picture.x - surface.x,
+        picture.y - surface.y,
+        picture.width - surface.width,
+      );
+    });
+
   const map = {
     area: id => page.getByTestId(`area-${id}`),
 
@@ -31,6 +45,7 @@ export function driveMap(page, server) {
         await page.waitForTimeout(300);
         matrix = await mapMatrix();
         expect(matrix).toEqual(before);
+        expect(await pictureOffset()).toBeLessThan(0.5);
       }).toPass();
       return matrix;
     },

@@ -1,4 +1,11 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {CITY_HALL} from '../../../core/geometry';
 import {
   cameraShowing,
@@ -47,12 +54,17 @@ export function useMapCamera(viewport: Viewport, selected: Area | null) {
     const camera = focus ? cameraFor(focus, viewport, areasById) : followed;
     return camera ? frameFor(camera, viewport) : null;
   }, [focus, followed, viewport, areasById]);
-  const [frame, onReframe] = useState(
+  const [frame, setFrame] = useState(
     () =>
       target ??
       frameFor(cameraFor({kind: 'city'}, viewport, areasById), viewport),
   );
 
+  // As a transition, the new picture does not hold up a finger that comes down again.
+  const onReframe = useCallback(
+    (next: Frame) => startTransition(() => setFrame(next)),
+    [],
+  );
   const onSettle = useCallback(
     (rested: Frame) => {
       const camera = cameraOf(rested, viewport);

@@ -11,7 +11,7 @@ import {DpCircle} from './DpCircle';
 
 // Polygons and dots are never reordered, and no zIndex ever changes:
 // Android ignores a polygon's zIndex, and on iOS a change makes it vanish.
-export const LAYERS = {selected: 1, lines: 2, dots: 3, marks: 4};
+export const LAYERS = {ground: 1, lines: 3, dots: 4, marks: 5};
 
 type Props = {area: Area; paints: Paints};
 

@@ -3,7 +3,7 @@ import {Polygon} from 'react-native-maps';
 import {useTheme} from '../../../contexts/ThemeContext';
 import type {Area} from '../../../lib/area';
 import {CLEAR, type SceneCircle} from '../circles';
-import {NO_PAINTS, type Paints} from '../paints';
+import type {Paints} from '../paints';
 import {DIM_COLOR} from '../scene';
 import {usePaint} from '../usePaint';
 import {LAYERS} from './AreaOverlays';
@@ -43,14 +43,16 @@ export const Dimming = memo(function Dimming({area}: {area: Area}) {
 export const Raised = memo(function Raised({
   area,
   paints,
+  filled,
 }: {
   area: Area;
   paints: Paints;
+  filled: boolean;
 }) {
   const {colors} = useTheme();
   const {fill} = usePaint(paints, area.id);
   const polygons = useMemo(() => toPolygons(area.polygon), [area]);
-  const coats = paints === NO_PAINTS ? [CLEAR] : [colors.mapLand, fill];
+  const coats = filled ? [colors.mapLand, fill] : [CLEAR];
   return coats.flatMap((color, coat) =>
     polygons.map((polygon, part) => (
       <Polygon
@@ -59,7 +61,7 @@ export const Raised = memo(function Raised({
         fillColor={color}
         strokeColor={colors.text}
         strokeWidth={2.5}
-        zIndex={LAYERS.selected + coat / 2}
+        zIndex={LAYERS.ground + coat}
         tappable={false}
         testID="selected-area"
       />

@@ -29,7 +29,14 @@ export function Overlays({
       {selected && scene.spotlit && (
         <Dimming key={`dim ${selected.id}`} area={selected} />
       )}
-      {selected && <Raised key={selected.id} area={selected} paints={paints} />}
+      {selected && (
+        <Raised
+          key={selected.id}
+          area={selected}
+          paints={paints}
+          filled={areas.includes(selected)}
+        />
+      )}
       <Circles circles={scene.circles} metresPerDp={metresPerDp} />
       <NameMarkers scene={scene} onTap={onTap} />
     </>
