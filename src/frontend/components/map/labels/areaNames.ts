@@ -15,8 +15,15 @@ export type AreaMark = Mark & {area: Area; roomy: boolean};
 const FEWEST_NAMES = 13;
 /** Of the areas in sight, this many of the first are worth a leader. */
 const WORTH_A_LEADER = 12;
+/** And this many are named whatever it takes. */
+const NEVER_LEFT_OUT = 5;
 const LEADER_LENGTHS = [10, 18, 27, 37, 48];
-const URGENT_LEADER_LENGTHS = [...LEADER_LENGTHS, 62, 78, 96];
+/** How hard a spot is looked for, with the lengths of leader that are tried. */
+const LEADERS = {
+  beside: [],
+  leader: LEADER_LENGTHS,
+  anywhere: [...LEADER_LENGTHS, 60, 74, 90],
+};
 /** A shape this wide keeps its colour in sight around its own name. */
 const ROOMY_SHAPE_DP = 30;
 
@@ -34,7 +41,7 @@ export function markOf(area: Area, state: LabelState): AreaMark {
   const dot = unusualIds.has(area.id)
     ? 2 * ringRadius(frame.metresPerDp) + 4
     : dottedIds.has(area.id) &&
-      2 * DOT_RADII.busy * dotScale(frame.metresPerDp);
+      2 * DOT_RADII.normal * dotScale(frame.metresPerDp);
   const roomy = !dot && across >= ROOMY_SHAPE_DP;
   const side = dot || (roomy ? 4 : across * 0.6);
   return {...squareAt(onScreen(area.centroid, frame), side), area, roomy};
@@ -77,13 +84,12 @@ export function placeAreaNames(
         ? 2
         : Number(starredIds.has(id));
 
-  function place(mark: AreaMark, effort: 'beside' | 'leader' | 'anywhere') {
+  function place(mark: AreaMark, effort: keyof typeof LEADERS) {
     const {area} = mark;
     const kind = area === selected ? 'selected' : 'area';
     const text = labelText(kind, shortNameOf(intl, area), textScale);
     const label = {...text, key: area.id, areaId: area.id};
-    const longest = urgency(mark) > 0 ? URGENT_LEADER_LENGTHS : LEADER_LENGTHS;
-    const leaders = effort === 'beside' ? [] : longest;
+    const leaders = LEADERS[effort];
     const spots = spotsFor(mark, text, leaders);
     const reach = text.width + mark.width + Math.max(0, ...leaders);
     const others = marks.filter(
@@ -108,7 +114,7 @@ export function placeAreaNames(
   const unnamed = [...inSight]
     .sort((a, b) => urgency(b) - urgency(a) || a.area.fame - b.area.fame)
     .filter((mark, rank) => {
-      if (urgency(mark) > 0)
+      if (urgency(mark) > 0 || rank < NEVER_LEFT_OUT)
         return !place(mark, 'leader') && !place(mark, 'anywhere');
       if (board.labels.length >= most) return true;
       return !place(mark, rank < WORTH_A_LEADER ? 'leader' : 'beside');

@@ -8,8 +8,7 @@ import {spotOn, spotsAround, squareAt, type Board, type Mark} from './board';
 import type {LabelState} from './labelling';
 import {labelText} from './mapLabel';
 
-export const STATIONS_WITHIN_METRES_PER_DP = 20;
-const STATION_NAMES_WITHIN_METRES_PER_DP = 14;
+export const STATIONS_WITHIN_METRES_PER_DP = 18;
 export const STATION_RADIUS_DP = 3.5;
 
 const RIVER = {name: 'Han River', nameKo: '한강'};
@@ -23,7 +22,7 @@ const INTERCHANGES_FIRST = [...STATIONS].sort(
 );
 
 function stationsInSight(frame: Frame, board: Board) {
-  if (frame.metresPerDp > STATION_NAMES_WITHIN_METRES_PER_DP) return [];
+  if (frame.metresPerDp > STATIONS_WITHIN_METRES_PER_DP) return [];
   return INTERCHANGES_FIRST.map(station => ({
     station,
     point: onScreen(station, frame),
@@ -74,7 +73,7 @@ function placeDistricts(
   state: LabelState,
 ) {
   const {intl, textScale, frame} = state;
-  if (frame.metresPerDp <= STATION_NAMES_WITHIN_METRES_PER_DP) return;
+  if (frame.metresPerDp <= STATIONS_WITHIN_METRES_PER_DP) return;
   for (const district of DISTRICTS) {
     const point = onScreen(district, frame);
     const text = labelText('district', nameOf(intl, district), textScale);

@@ -69,7 +69,7 @@ export const NearSubway = memo(function NearSubway({
     x < left + width * metresPerDp + REACH_METRES &&
     y > top - REACH_METRES &&
     y < top + height * metresPerDp + REACH_METRES;
-  const r = Math.round(STATION_RADIUS_DP * Math.min(metresPerDp, 14));
+  const r = Math.round(STATION_RADIUS_DP * metresPerDp);
   const stops = STOPS.filter(isNear).map(
     ({x, y}) =>
       `M${pair({x: x - r, y})}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`,
