@@ -41,12 +41,8 @@ async function countRows(db: Db) {
 }
 
 /** Throws when a database that opens has lost part of what it holds, as after a power cut. */
-export async function assertWhole(
-  db: Db,
-  {hasReadings}: {hasReadings: boolean},
-) {
+export async function assertWhole(db: Db) {
   const held = (await countRows(db)).get('readings') ?? 0;
-  if (!hasReadings) return;
   const recorded = await numberFrom(
     db,
     sql`select sum(reading_count) from recorded_days`,

@@ -28,8 +28,8 @@ export async function openDatabase(
     ? await openPostgres(DATABASE_URL)
     : await openEmbedded(join(DATA_DIR, source), {
         log,
-        // The sample's history is totals alone.
-        check: db => assertWhole(db, {hasReadings: source !== 'sample'}),
+        // The sample has no history to lose.
+        check: source === 'sample' ? undefined : assertWhole,
       });
 
   await claimMeta(database.db, 'source', source);
