@@ -13,6 +13,7 @@ import {labelText, type LabelText, type Spot} from './mapLabel';
 export type AreaMark = Mark & {area: Area; roomy: boolean};
 
 const FEWEST_NAMES = 13;
+const FAR_METRES_PER_DP = 30;
 /** Of the areas in sight, this many of the first are worth a leader. */
 const WORTH_A_LEADER = 12;
 /** And this many are named whatever it takes. */
@@ -119,7 +120,10 @@ export function placeAreaNames(
       if (board.labels.length >= most) return true;
       return !place(mark, rank < WORTH_A_LEADER ? 'leader' : 'beside');
     });
+  // Close up, a few names tell where one is, and long leaders would only confuse.
+  const effort =
+    state.frame.metresPerDp > FAR_METRES_PER_DP ? 'anywhere' : 'leader';
   for (const mark of unnamed) {
-    if (board.labels.length < FEWEST_NAMES) place(mark, 'anywhere');
+    if (board.labels.length < FEWEST_NAMES) place(mark, effort);
   }
 }
