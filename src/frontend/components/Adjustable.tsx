@@ -1,7 +1,9 @@
+import type {Ref} from 'react';
 import {Platform, StyleSheet, View, type ViewProps} from 'react-native';
 import {clamp} from '../lib/clamp';
 
 type Props = ViewProps & {
+  ref?: Ref<View>;
   label: string;
   /** From 0 to `last`. */
   value: number;
@@ -30,10 +32,7 @@ export function Adjustable({
   style,
   ...props
 }: Props) {
-  function moveTo(wanted: number) {
-    const next = clamp(wanted, 0, last);
-    if (next !== value) onChange(next);
-  }
+  const moveTo = (wanted: number) => onChange(clamp(wanted, 0, last));
   const moveBy = onMove ?? ((steps: number) => moveTo(value + steps));
 
   function onKeyDown(event: KeyEvent) {

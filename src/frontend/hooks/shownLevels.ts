@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {startTransition, useLayoutEffect, useMemo, useState} from 'react';
 import {rowSlotAt} from '../../core/holidays';
 import type {Level} from '../../core/levels';
 import {HOUR, type Slot} from '../../core/seoulTime';
@@ -28,9 +28,23 @@ export function rowSlotOf(
 /** `slot` is the hour to name, and `rowSlot` the row to read. */
 export type ShownHour = {slot: Slot; rowSlot: Slot; holiday: boolean};
 
+function useFollowedChoice(): TimeChoice {
+  const [choice, setChoice] = useState(useMapView.getState().followed);
+  useLayoutEffect(() => {
+    setChoice(useMapView.getState().followed);
+    return useMapView.subscribe(({slot, followed}, before) => {
+      if (followed === before.followed) return;
+      // A drag's words catch up in a transition, which gives way to its next step.
+      if (slot === before.slot) startTransition(() => setChoice(followed));
+      else setChoice(followed);
+    });
+  }, []);
+  return choice;
+}
+
 /** The chosen hour, or null on Now. During a drag it follows the map once the thumb slows. */
 export function useShownHour(): ShownHour | null {
-  const choice = useMapView(view => view.followed);
+  const choice = useFollowedChoice();
   const {slot} = choice;
   const rowSlot = rowSlotOf(choice, useCity());
   return useMemo(

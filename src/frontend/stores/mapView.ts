@@ -59,8 +59,10 @@ export const useMapView = create<MapView>(() => ({
 
 const set = useMapView.setState;
 
-/** Longer than a frame, so that a step on every frame renders no sheet. */
-const FOLLOW_AFTER_MS = 40;
+/** Words that change faster than this cannot be read, and rendering them would hold up the thumb. */
+const QUICK_STEP_MS = 150;
+const FRAME_MS = 16;
+let draggedAt = -Infinity;
 let following: ReturnType<typeof setTimeout> | undefined;
 
 function choose(
@@ -79,8 +81,16 @@ export const mapViewActions = {
   chooseTime: (choice: TimeChoice) => choose(choice),
   chooseDay: (choice: TimeChoice) => choose(choice, {wholeDay: true}),
   dragTo(choice: TimeChoice) {
-    choose(choice, {followed: useMapView.getState().followed});
-    following = setTimeout(() => set({followed: choice}), FOLLOW_AFTER_MS);
+    const {followed} = useMapView.getState();
+    // Typical colours must never stand under the live map's label, nor the reverse.
+    if (choice.slot === null || followed.slot === null) return choose(choice);
+    choose(choice, {followed});
+    const quick = performance.now() - draggedAt < QUICK_STEP_MS;
+    draggedAt = performance.now();
+    following = setTimeout(
+      () => set({followed: choice}),
+      quick ? QUICK_STEP_MS : FRAME_MS,
+    );
   },
   showSlot: (slot: Slot) => choose(choiceOfSlot(slot)),
   returnToNow: () => choose(NOW),

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
@@ -8,7 +8,7 @@ import {useTheme} from '../../../contexts/ThemeContext';
 import {estimateTextWidth} from '../../../lib/labelFitting';
 import {OWN_LAYER} from '../../../components/map/svg/ownLayer';
 import type {StopText} from './stopText';
-import {useTimeline} from './useTimeline';
+import {useShownStop} from './useShownStop';
 
 type Props = {texts: StopText[]; thumbX: SharedValue<number>; width: number};
 
@@ -43,7 +43,7 @@ export function Bubble({texts, thumbX, width}: Props) {
   const ground = {backgroundColor: colors.inverse};
 
   return (
-    <View aria-hidden style={[styles.row, {height: height + 3}]}>
+    <View aria-hidden style={[styles.row, {width, height: height + 3}]}>
       <Animated.View
         style={[
           styles.pointer,
@@ -62,21 +62,30 @@ export function Bubble({texts, thumbX, width}: Props) {
 }
 
 function Reading({texts, scale}: {texts: StopText[]; scale: number}) {
-  // As the Text's only child, the string is replaced even after a browser has translated it.
+  // The whole content is replaced, as a browser's translation swaps the text's own node.
+  const {stop, ref} = useShownStop((element, at) => {
+    element.firstElementChild?.replaceChildren(texts[at]?.short ?? '');
+  });
   return (
-    <Text
-      variant="tag"
-      tone="onInverse"
-      maxScale={scale}
-      numberOfLines={1}
-      style={styles.text}>
-      {texts[useTimeline('stop')]?.short}
-    </Text>
+    <View ref={ref}>
+      <Text
+        variant="tag"
+        tone="onInverse"
+        maxScale={scale}
+        numberOfLines={1}
+        style={styles.text}>
+        {texts[stop]?.short}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {pointerEvents: 'none'},
+  row: {
+    pointerEvents: 'none',
+    // New words then lay out this row alone.
+    ...(Platform.OS === 'web' && {contain: 'size layout'}),
+  },
   bubble: {
     ...OWN_LAYER,
     position: 'absolute',

@@ -21,6 +21,7 @@ import {TrackChart} from './TrackChart';
 import type {Track} from './trackLayout';
 import {TrackNotice} from './TrackNotice';
 import {useScrub} from './useScrub';
+import {useShownStop} from './useShownStop';
 import {useStops} from './useStops';
 import {useThumb} from './useThumb';
 import {useTimeline} from './useTimeline';
@@ -40,7 +41,7 @@ type Props = {
   labelScale: number;
 };
 
-/** Renders when the day changes. A step renders only the bubble's text and the control's value. */
+/** Renders when the day changes. A step changes only the bubble's text and the control's value. */
 export function Scrubber({track, bars, area, labelScale}: Props) {
   const intl = useIntl();
   const {nowSlot, weekLoad, readingsLoad} = useCity();
@@ -92,7 +93,10 @@ function TimeControl({
 }) {
   const intl = useIntl();
   const {nowSlot} = useCity();
-  const stop = useTimeline('stop');
+  const {stop, ref} = useShownStop((element, at) => {
+    element.setAttribute('aria-valuenow', String(at));
+    element.setAttribute('aria-valuetext', texts[at]?.long ?? '');
+  });
 
   function step(choiceFrom: (view: TimeChoice) => TimeChoice) {
     const view = useMapView.getState();
@@ -103,6 +107,7 @@ function TimeControl({
 
   return (
     <Adjustable
+      ref={ref}
       testID="time-slider"
       label={intl.formatMessage(m.label)}
       value={stop}
