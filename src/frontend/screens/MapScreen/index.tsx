@@ -1,5 +1,5 @@
 import {useIsFocused, type RouteProp} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -45,6 +45,9 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
   const [header, measureHeader] = useSize();
   const [sheets, measureSheets] = useSize();
 
+  // On a first visit the map is coloured before the sheets are built.
+  const hasSheets = useDeferredValue(areas.length > 0);
+
   useMapAddress(route.params);
   useBackPress(useIsFocused() && (typical || selected !== null), goBackOneStep);
 
@@ -88,7 +91,7 @@ export function MapScreen({route}: {route: RouteProp<TabParams, 'Map'>}) {
           <MapBanners short={layout.cramped} cardOpen={selected !== null} />
         </View>
         {areas.length === 0 && <FirstLoad />}
-        {areas.length > 0 && (
+        {hasSheets && (
           <View
             onLayout={measureSheets}
             style={[
