@@ -23,7 +23,7 @@ test.each([
     '111111111122333443332221',
     'usually calm before 12:00 and from 20:00, busiest 15:00–17:00',
   ],
-  ['111111111122223222222221', 'usually calm, except 14:00–15:00'],
+  ['111111111122223222222221', 'usually calm all day, except 14:00–15:00'],
   ['111111111122222222222221', 'usually calm all day'],
   ['333333333333333333344333', 'usually busy, busiest 19:00–21:00'],
   [
@@ -40,6 +40,9 @@ test('a gated place is never called calm while it may be closed', () => {
   const scores = '111111111122333443311111';
   expect(sentence(scores, {gate: PALACE})).toBe(
     'Saturdays: usually calm 09:00–12:00, busiest 15:00–17:00',
+  );
+  expect(sentence('111111111122223222222221', {gate: PALACE})).toBe(
+    'Saturdays: usually calm 09:00–17:00, except 14:00–15:00',
   );
   expect(sentence(scores, {gate: PALACE, day: 2})).toBe(
     'Tuesdays: may be closed — check opening hours',

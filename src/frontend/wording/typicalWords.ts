@@ -1,5 +1,5 @@
 import type {IntlShape} from 'react-intl';
-import {hoursIn, type DayShape, type Span} from '../../core/dayShape';
+import type {DayShape, Span} from '../../core/dayShape';
 import type {Level} from '../../core/levels';
 import {hourLabel, weekdayOf, type Slot} from '../../core/seoulTime';
 import type {Typical} from '../../core/typical';
@@ -57,8 +57,8 @@ const m = defineMessages({
   },
   calmExcept: {
     id: 'typical.calmExcept',
-    defaultMessage: 'usually calm, except {hours}',
-    description: '{hours} is a range, such as "14:00–15:00"',
+    defaultMessage: 'usually calm {first}, except {hours}',
+    description: '{first} is like "all day", and {hours} like "14:00–15:00"',
   },
   neverCalm: {id: 'typical.neverCalm', defaultMessage: 'usually busy'},
   busiest: {
@@ -130,8 +130,12 @@ function summaryText(intl: IntlShape, shape: DayShape): string {
       ? intl.formatMessage(m.closed)
       : usualText(intl, undefined).toLowerCase();
   const {calm, peak} = shape;
-  if (peak && [...calm, peak].flatMap(hoursIn).length === 24 && calm[1])
-    return intl.formatMessage(m.calmExcept, {hours: spokenSpan(intl, peak)});
+  const [early, late] = calm;
+  if (peak && early?.until === peak.from && late?.from === peak.until)
+    return intl.formatMessage(m.calmExcept, {
+      first: windowText(intl, {from: early.from, until: late.until}),
+      hours: spokenSpan(intl, peak),
+    });
   const [first, second] = calm.map(span => windowText(intl, span));
   const summary = [
     first

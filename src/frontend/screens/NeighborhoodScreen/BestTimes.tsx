@@ -18,7 +18,7 @@ const m = defineMessages({
   some: {id: 'week.bestTimes', defaultMessage: 'Best times to visit'},
   alwaysCalm: {
     id: 'week.alwaysCalm',
-    defaultMessage: 'Any time is good: usually calm throughout {hours}',
+    defaultMessage: 'Usually calm at any hour of {hours}',
     description: '{hours} is a range, such as "08:00–22:00"',
   },
   neverCalm: {

@@ -111,7 +111,9 @@ export function ChartReadout({area, width, read}: Props) {
           minHeight: Math.max(TARGET, lineCount * line * textScale) + GAP,
         },
       ]}>
-      {read && marked && <LevelMark level={read.hour.typical?.level} />}
+      {read && marked && (
+        <LevelMark level={(read.hour.measured ?? read.hour.typical)?.level} />
+      )}
       <View style={styles.texts}>
         {title && <Text variant="tag">{title}</Text>}
         <Text variant="detail" tone={read ? 'text' : 'muted'}>

@@ -54,7 +54,7 @@ export function Bubble({texts, thumbX, width}: Props) {
       />
       <Animated.View
         testID="time-bubble"
-        style={[styles.bubble, ground, {height}, bubblePlace]}>
+        style={[styles.bubble, ground, {height, maxWidth: room}, bubblePlace]}>
         <Reading texts={texts} scale={scale} />
       </Animated.View>
     </View>

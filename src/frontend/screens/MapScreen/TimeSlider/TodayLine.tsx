@@ -6,7 +6,7 @@ import {MeasuredLine} from '../../../components/MeasuredLine';
 import {useTheme} from '../../../contexts/ThemeContext';
 import {estimateTextWidth} from '../../../lib/labelFitting';
 import {shareOfScore} from './bars';
-import {middleOf, topOf, type Track} from './trackLayout';
+import {LANE_HEIGHT, middleOf, topOf, type Track} from './trackLayout';
 import type {Stop} from './useStops';
 
 const m = defineMessages({
@@ -20,7 +20,7 @@ const m = defineMessages({
 const FONT_SIZE = 11;
 const TAG_HEIGHT = 14;
 
-/** What was measured today: an ink line over the typical bars, named at its end. */
+/** What was measured today: an ink line over the typical bars, named at its start. */
 export function TodayLine({track, hours}: {track: Track; hours: Stop[]}) {
   const intl = useIntl();
   const {colors} = useTheme();
@@ -31,19 +31,23 @@ export function TodayLine({track, hours}: {track: Track; hours: Stop[]}) {
         y: topOf(shareOfScore(measured.meanScore)),
       },
   );
-  const last = points.filter(Boolean).at(-1);
-  if (!last) return null;
+  const first = points.find(Boolean);
+  if (!first) return null;
 
   const text = intl.formatMessage(m.today);
   const width = estimateTextWidth(text, FONT_SIZE) + 8;
-  const tagX = Math.min(last.x + 5, track.width - width);
+  const tagX = Math.min(first.x - 3, track.width - width);
+  // The day starts with its lowest bars, so the tag hides least there.
+  const above = first.y - TAG_HEIGHT + 3;
+  const tagY =
+    above > LANE_HEIGHT + TAG_HEIGHT / 2 ? above : first.y + TAG_HEIGHT - 3;
 
   return (
     <>
       <MeasuredLine points={points} weight={1.5} testID="track-measured" />
       <Rect
         x={tagX}
-        y={last.y - TAG_HEIGHT / 2}
+        y={tagY - TAG_HEIGHT / 2}
         width={width}
         height={TAG_HEIGHT}
         rx={TAG_HEIGHT / 2}
@@ -52,7 +56,7 @@ export function TodayLine({track, hours}: {track: Track; hours: Stop[]}) {
       <ChartText
         strong
         x={tagX + width / 2}
-        y={last.y + FONT_SIZE / 3}
+        y={tagY + FONT_SIZE / 3}
         fontSize={FONT_SIZE}
         fill={colors.onInverse}>
         {text}
