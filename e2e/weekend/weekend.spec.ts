@@ -95,6 +95,7 @@ test('sites are romanised, rough ones have a heading, and the region sheet reope
   await expect(page.getByRole('radio', {name: 'Chuncheon-si'})).toBeInViewport({
     ratio: 1,
   });
+  await expect(app.button('Close')).toBeInViewport({ratio: 1});
 });
 
 test('another date keeps the place in the list, and shows no level until it has its own', async ({

@@ -12,6 +12,7 @@ import {
   useRef,
   useState,
   type ReactNode,
+  type Ref,
 } from 'react';
 import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -68,7 +69,7 @@ export function ModalSheet({
   }, [openness]);
   // The library holds the content still until the sheet is up.
   useEffect(() => {
-    if (risen && scrollTo) scroller.current?.scrollTo({y: scrollTo - MARGIN});
+    if (risen && scrollTo) scroller.current?.scrollTo({y: scrollTo});
   }, [risen, scrollTo]);
   useBackPress(true, onClose);
   useCloseWithPage(onClose);
@@ -94,11 +95,13 @@ export function ModalSheet({
       style={{marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2)}}
       onChange={index => setRisen(index === 0)}
       onDismiss={() => openness.getState() && onClose()}>
-      <BottomSheetScrollView ref={scroller}>
-        <Dialog openness={openness} title={title} onClose={onClose}>
-          {children}
-        </Dialog>
-      </BottomSheetScrollView>
+      <Dialog
+        openness={openness}
+        title={title}
+        onClose={onClose}
+        scroller={scroller}>
+        {children}
+      </Dialog>
     </BottomSheetModal>
   );
 }
@@ -134,12 +137,14 @@ function Dialog({
   title,
   onClose,
   children,
-}: Props & {openness: Openness}) {
+  scroller,
+}: Props & {openness: Openness; scroller: Ref<BottomSheetScrollViewMethods>}) {
   const intl = useIntl();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const open = useStore(openness);
   const dialog = useFocusOnOpen();
+  const ground = {backgroundColor: colors.surface};
   return (
     <View
       ref={dialog}
@@ -148,24 +153,24 @@ function Dialog({
       aria-hidden={!open}
       aria-label={title}
       tabIndex={-1}
-      onLayout={() => pauseTaps('everywhere')}
-      style={[
-        styles.dialog,
-        !open && styles.closing,
-        {
-          paddingBottom: insets.bottom + MARGIN,
-          backgroundColor: colors.surface,
-        },
-      ]}>
-      <View style={styles.header}>
-        <Heading style={styles.title}>{title}</Heading>
-        <IconButton
-          icon="close"
-          label={intl.formatMessage(sharedMessages.close)}
-          onPress={onClose}
-        />
-      </View>
-      {children}
+      style={[styles.dialog, !open && styles.closing, ground]}>
+      <BottomSheetScrollView ref={scroller} stickyHeaderIndices={[0]}>
+        <View style={ground}>
+          <View style={styles.header}>
+            <Heading style={styles.title}>{title}</Heading>
+            <IconButton
+              icon="close"
+              label={intl.formatMessage(sharedMessages.close)}
+              onPress={onClose}
+            />
+          </View>
+        </View>
+        <View
+          onLayout={() => pauseTaps('everywhere')}
+          style={[styles.body, {paddingBottom: insets.bottom + MARGIN}]}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
     </View>
   );
 }
@@ -173,14 +178,20 @@ function Dialog({
 const styles = StyleSheet.create({
   backdrop: {...StyleSheet.absoluteFill, backgroundColor: 'rgba(0, 0, 0, 0.5)'},
   dialog: {
-    gap: 10,
-    paddingHorizontal: MARGIN,
-    paddingTop: 10,
+    flex: 1,
+    overflow: 'hidden',
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
     outlineWidth: 0,
   },
   closing: {pointerEvents: 'none'},
-  header: {flexDirection: 'row', alignItems: 'center', marginRight: -12},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: MARGIN,
+    paddingRight: MARGIN - 12,
+    paddingVertical: 10,
+  },
+  body: {gap: 10, paddingHorizontal: MARGIN},
   title: {flex: 1},
 });
