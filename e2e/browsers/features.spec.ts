@@ -124,7 +124,9 @@ test('Share in a chat app’s browser shows the text, ready to select and copy',
   const text = page.getByTestId('unshared-text');
   await text.click();
   const selected = await page.evaluate(() => String(getSelection()));
-  expect(selected).toMatch(/^Quietest sites[^]*\/weekend\?date=2027-01-\d\d$/);
+  expect(selected).toMatch(
+    /^The quietest 5 of [^]*\/weekend\?date=2027-01-\d\d$/,
+  );
 
   await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
   await expect(text).toBeHidden();

@@ -98,9 +98,10 @@ test.describe('outside Seoul', () => {
     const located = (await rows.allInnerTexts()).filter(
       text => !text.includes('roughly'),
     );
-    const distances = located.map(text =>
-      Number(text.match(/([\d.]+)\skm/)[1]),
-    );
+    const distances = located.map(text => {
+      const [, figure, kilo] = text.match(/([\d.]+)\s(k?)m\b/);
+      return figure * (kilo ? 1000 : 1);
+    });
     expect(distances.length).toBeGreaterThan(3);
     expect(distances).toEqual([...distances].sort((a, b) => a - b));
   });

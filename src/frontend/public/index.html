@@ -24,6 +24,7 @@
       content="#14181f"
       media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
+    <script async src="/warmUp.js"></script>
     <style>
       html,
       body,
