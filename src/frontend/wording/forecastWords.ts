@@ -33,7 +33,7 @@ export function spokenSiteName(
   intl: IntlShape,
   siteName: string,
 ): string | undefined {
-  const bare = siteName.replace(/\(.*?\)|\[.*?\]/g, '').trim();
+  const bare = siteName.replace(/ ?(\(.*?\)|\[.*?\])/g, '').trim();
   const latin = romanised(bare);
   return intl.locale === 'ko' || latin === bare ? undefined : latin;
 }

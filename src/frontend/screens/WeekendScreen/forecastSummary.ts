@@ -17,6 +17,11 @@ const m = defineMessages({
       'The quietest {count} of {total, number} sites forecast for {date}',
     description: 'Heads a shared list of {count} tourist sites',
   },
+  titleOfAll: {
+    id: 'weekend.summaryTitleOfAll',
+    defaultMessage: 'Quietest sites forecast for {date}',
+    description: 'Heads a shared list that leaves no site out',
+  },
 });
 
 const SITES_SHARED = 5;
@@ -43,11 +48,14 @@ export function forecastSummary(
     )
     .slice(0, SITES_SHARED);
   const heading = [
-    intl.formatMessage(m.title, {
-      count: quietest.length,
-      total: forecasts.length,
-      date: dateSeenFrom(intl, date, now),
-    }),
+    intl.formatMessage(
+      forecasts.length > SITES_SHARED ? m.title : m.titleOfAll,
+      {
+        count: quietest.length,
+        total: forecasts.length,
+        date: dateSeenFrom(intl, date, now),
+      },
+    ),
     regionChoiceText(intl, region),
     sourceText(intl, source, 'other'),
   ];
