@@ -128,8 +128,8 @@ test('Share hands the system a summary with names intact, and a link', async () 
   await press('Weekend', 'tab');
   await press('Share');
   expect(Share.open.mock.lastCall[0].message.split('\n')).toEqual([
-    'Quietest sites forecast for Sat 9 Jan',
-    '• 해운대, 동백섬/누리마루 [APEC] 🌊 (Haeundae-gu, Busan): Low',
+    'Quietest sites forecast for Sat 9 Jan · All regions',
+    '• 해운대, 동백섬/누리마루 [APEC] 🌊 (Haeundae, Dongbaekseom/Nurimaru 🌊 · Haeundae-gu, Busan): Low',
     'http://127.0.0.1:3000/weekend?date=2027-01-09',
   ]);
 });
