@@ -79,7 +79,7 @@ export default defineConfig(
     'CityContext is built on these hooks.',
   ),
   forbidImports(
-    ['src/frontend/components/*.*'],
+    ['src/frontend/components/*.{ts,tsx}'],
     [
       ...outOfReach(layerOf('components')),
       '**/CityContext',

@@ -7,7 +7,12 @@ import {ROOT, run} from './run.js';
 import {writeServiceWorker} from './serviceWorker.js';
 import {whenOutOfDate} from './whenOutOfDate.js';
 
-const SHARED_INPUTS = ['package-lock.json', 'src/core', 'scripts/steps.js'];
+const SHARED_INPUTS = [
+  'package-lock.json',
+  'src/core',
+  'messages',
+  'scripts/steps.js',
+];
 const WEB = join(ROOT, 'dist/web');
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ico)$/;
 
@@ -65,12 +70,7 @@ async function hintEagerCompilation(folder) {
 }
 
 export function buildWeb() {
-  const inputs = [
-    ...SHARED_INPUTS,
-    'scripts/serviceWorker.js',
-    'src/frontend',
-    'messages',
-  ];
+  const inputs = [...SHARED_INPUTS, 'scripts/serviceWorker.js', 'src/frontend'];
   return whenOutOfDate('dist/web/.built', inputs, async () => {
     console.log('Building the web app, which takes a minute the first time…');
     run('npx expo export --platform web --output-dir ../../dist/web', {

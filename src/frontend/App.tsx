@@ -1,4 +1,5 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {useHomeScreenUpdates} from './background/useHomeScreenUpdates';
 import {TapShield} from './components/TapShield';
 import {ToastHost} from './components/ToastHost';
 import {UnsharedTextSheet} from './components/UnsharedTextSheet';
@@ -9,7 +10,6 @@ import {useServerSync} from './hooks/useServerSync';
 import {useStarNames} from './hooks/useStarNames';
 import {PageStack} from './navigation/PageStack';
 import {appServices, type Services} from './services';
-import {useHomeScreenUpdates} from './background/useHomeScreenUpdates';
 
 export function App({services = appServices}: {services?: Services}) {
   return (

@@ -31,6 +31,7 @@ const m = defineMessages({
   quietBody: {
     id: 'alert.quietBody',
     defaultMessage: 'It was busy, and is now {level} (measured at {time}).',
+    description: 'A notification’s text; {time} is like "18:35"',
   },
   warningTitle: {
     id: 'alert.warningTitle',
@@ -42,6 +43,8 @@ const m = defineMessages({
     id: 'alert.warningBody',
     defaultMessage:
       'It is {level} now. That hour was busy on {busyDays} of {days, plural, one {# recorded day} other {# recorded days}}, and today may differ.',
+    description:
+      'A notification’s text: how often the coming hour was busy in the records',
   },
   briefingTitle: {id: 'alert.briefingTitle', defaultMessage: 'Your briefing'},
   lastSeen: {

@@ -31,7 +31,11 @@ const m = defineMessages({
       '{weekday} {day} {month, select, 1 {Jan} 2 {Feb} 3 {Mar} 4 {Apr} 5 {May} 6 {Jun} 7 {Jul} 8 {Aug} 9 {Sep} 10 {Oct} 11 {Nov} other {Dec}}',
     description: '{weekday} is already a word; {day} and {month} are numbers.',
   },
-  dateWithYear: {id: 'time.dateWithYear', defaultMessage: '{date} {year}'},
+  dateWithYear: {
+    id: 'time.dateWithYear',
+    defaultMessage: '{date} {year}',
+    description: '{date} is like "Sat 9 Jan"',
+  },
   spokenHour: {
     id: 'time.spokenHour',
     defaultMessage: '{hour}:00',

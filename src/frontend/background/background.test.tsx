@@ -11,7 +11,6 @@ import {
 import {buildWidgetTree} from 'react-native-android-widget/src/api/build-widget-tree';
 import {DAY, MINUTE} from '../../core/seoulTime';
 import {useStars} from '../stores/stars';
-import {intlFor} from '../wording/intl';
 import {
   freshPhone,
   hidden,
@@ -24,6 +23,7 @@ import {
   tapGoogleMap,
 } from '../testing/launchApp';
 import {AREAS, NOW, SNAPSHOTS, standInServer} from '../testing/standInServer';
+import {intlFor} from '../wording/intl';
 import {androidWidget} from './AndroidWidget';
 import {defineBackgroundTasks} from './tasks';
 import {widgetContent} from './widgetContent';

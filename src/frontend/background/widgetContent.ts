@@ -6,12 +6,12 @@ import type {LiveSnapshot} from '../../core/wire/crowds';
 import type {Source} from '../../core/wire/status';
 import {defineMessages} from '../../core/wording/defineMessages';
 import {levelWord, sourceText} from '../../core/wording/levelWords';
+import {dateText} from '../../core/wording/timeWords';
+import {LEVEL_SWATCHES} from '../lib/theme';
 import {placeLink} from '../platform/links';
 import type {KeptStar} from '../stores/stars';
 import {sharedMessages} from '../wording/sharedMessages';
 import {starMessages, starName} from '../wording/starWords';
-import {LEVEL_SWATCHES} from '../lib/theme';
-import {dateText} from '../wording/timeWords';
 
 const m = defineMessages({
   empty: {

@@ -5,8 +5,8 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../contexts/ThemeContext';
 import {useTapPause} from '../hooks/useTapPause';
-import {sharedMessages} from '../wording/sharedMessages';
 import {MARGIN, PAGE_WIDTH, TARGET} from '../lib/theme';
+import {sharedMessages} from '../wording/sharedMessages';
 import {IconButton} from './IconButton';
 import {Heading} from './Text';
 

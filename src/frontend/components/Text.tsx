@@ -1,7 +1,7 @@
 import {Text as NativeText, type TextProps} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
-import {FONTS, fontStyle} from '../platform/fonts';
 import {MAX_TEXT_SCALE, type Colors} from '../lib/theme';
+import {FONTS, fontStyle} from '../platform/fonts';
 
 export const TEXT_VARIANTS = {
   headline: {size: 22, line: 28, font: FONTS.bold},

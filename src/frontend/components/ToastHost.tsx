@@ -4,8 +4,8 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../contexts/ThemeContext';
 import {pauseTaps} from '../hooks/useTapPause';
-import {hideToast, useToasts, type Toast} from '../stores/toast';
 import {FLOATING_SHADOW, MARGIN, PAGE_WIDTH} from '../lib/theme';
+import {hideToast, useToasts, type Toast} from '../stores/toast';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

@@ -1,9 +1,9 @@
 import {createContext, use, useEffect, useMemo, type ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
-import {useSettings} from '../stores/settings';
+import {MAX_TEXT_SCALE, PALETTES} from '../lib/theme';
 import {DARK_IS_FORCED, matchBrowserChrome} from '../platform/browserChrome';
 import {useSystemTextScale} from '../platform/systemTextScale';
-import {MAX_TEXT_SCALE, PALETTES} from '../lib/theme';
+import {useSettings} from '../stores/settings';
 
 const ThemeContext = createContext({
   colors: PALETTES.light,

@@ -1,16 +1,22 @@
 import {useIntl} from 'react-intl';
+import {defineMessages} from '../../core/wording/defineMessages';
+import {momentText} from '../../core/wording/timeWords';
 import {useCity} from '../contexts/CityContext';
-import {defineMessages} from '../wording/defineMessages';
 import {failureText} from '../wording/failureWords';
 import {sharedMessages} from '../wording/sharedMessages';
-import {momentText} from '../wording/timeWords';
 import {useFeed} from './useFeed';
 
 const m = defineMessages({
-  offline: {id: 'feed.offline', defaultMessage: 'Offline — data from {time}'},
+  offline: {
+    id: 'feed.offline',
+    defaultMessage: 'Offline — data from {time}',
+    description: '{time} is when the shown levels were measured',
+  },
   delayed: {
     id: 'feed.delayed',
     defaultMessage: 'City data delayed — from {time}',
+    description:
+      'The city’s feed is behind; {time} is when the shown levels were measured',
   },
   nothingYet: {
     id: 'feed.nothingYet',

@@ -1,9 +1,9 @@
 import {useIntl} from 'react-intl';
 import {DAY, inSeoul, weekdayOf} from '../../core/seoulTime';
 import {defineMessages} from '../../core/wording/defineMessages';
+import {weekdayName} from '../../core/wording/timeWords';
 import {useCity} from '../contexts/CityContext';
 import {usualText} from '../wording/crowdWords';
-import {weekdayName} from '../wording/timeWords';
 
 const m = defineMessages({
   appearsFrom: {

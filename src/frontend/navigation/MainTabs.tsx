@@ -1,8 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {ScreenGuard} from './ScreenGuard';
 import {MapScreen} from '../screens/MapScreen';
 import {deferredScreen} from './deferredScreen';
 import type {TabParams} from './routes';
+import {ScreenGuard} from './ScreenGuard';
 import {TabBar} from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();

@@ -9,14 +9,14 @@ import {StatusBar} from 'expo-status-bar';
 import {useEffect, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {ScreenGuard} from './ScreenGuard';
 import {useServices} from '../contexts/ServicesContext';
 import {useTheme} from '../contexts/ThemeContext';
 import {sharedMessages} from '../wording/sharedMessages';
 import {deferredScreen} from './deferredScreen';
-import {MainTabs} from './MainTabs';
 import {linking} from './linking';
+import {MainTabs} from './MainTabs';
 import type {StackParams} from './routes';
+import {ScreenGuard} from './ScreenGuard';
 import {useLaterDownloads} from './useLaterDownloads';
 import {useLaunchByPosition} from './useLaunchByPosition';
 

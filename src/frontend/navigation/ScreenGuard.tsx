@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useIntl} from 'react-intl';
-import {useMapView} from '../stores/mapView';
-import {defineMessages} from '../wording/defineMessages';
-import {sharedMessages} from '../wording/sharedMessages';
+import {defineMessages} from '../../core/wording/defineMessages';
 import {Page} from '../components/Page';
 import {PageMessage} from '../components/PageMessage';
+import {useMapView} from '../stores/mapView';
+import {sharedMessages} from '../wording/sharedMessages';
 
 const m = defineMessages({
   broke: {

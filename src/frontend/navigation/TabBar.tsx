@@ -5,8 +5,8 @@ import {Icon} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {useTheme} from '../contexts/ThemeContext';
-import {tabMessages} from '../wording/sharedMessages';
 import {PAGE_WIDTH} from '../lib/theme';
+import {tabMessages} from '../wording/sharedMessages';
 import type {TabParams} from './routes';
 
 const ICONS = {

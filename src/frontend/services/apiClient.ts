@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type {Operation, PartOf} from '../../core/wire/operation';
 import {DEVICE_HEADER} from '../../core/wire/device';
+import type {Operation, PartOf} from '../../core/wire/operation';
 import {ApiRefusal, ServerUnreachable} from '../lib/failures';
 import {STATUS, type Resource} from './resources';
 

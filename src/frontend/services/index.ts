@@ -1,8 +1,8 @@
 import type {QueryClient} from '@tanstack/react-query';
+import {notifier} from '../platform/notifier';
 import {SERVER_URL} from '../platform/serverUrl';
 import {createApiClient, type ApiClient} from './apiClient';
 import {createLocalPushChannel} from './localPushChannel';
-import {notifier} from '../platform/notifier';
 import type {PushChannel} from './pushChannel';
 import {createQueryClient} from './queryClient';
 import {createReplies, type Replies} from './replies';

@@ -1,4 +1,5 @@
 import type {PushMessage} from '../../core/wire/device';
+import {defineMessages} from '../../core/wording/defineMessages';
 import {withoutOverlap} from '../lib/withoutOverlap';
 import type {Notifier} from '../platform/notifier.types';
 import type {Permission} from '../platform/permission';
@@ -6,7 +7,6 @@ import {deviceActions, useDevice} from '../stores/device';
 import {currentIntl} from '../stores/settings';
 import {useStars, wantsAlerts} from '../stores/stars';
 import {showToast} from '../stores/toast';
-import {defineMessages} from '../../core/wording/defineMessages';
 import {sharedMessages} from '../wording/sharedMessages';
 import type {ApiClient} from './apiClient';
 import {showPermissionSettings} from './permissionSettings';

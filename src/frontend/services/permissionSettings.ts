@@ -1,6 +1,6 @@
+import {defineMessages} from '../../core/wording/defineMessages';
 import {openSystemSettings} from '../platform/systemSettings';
 import {showToast} from '../stores/toast';
-import {defineMessages} from '../wording/defineMessages';
 
 const m = defineMessages({
   useSiteSettings: {

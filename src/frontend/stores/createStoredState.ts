@@ -2,8 +2,8 @@ import {Platform} from 'react-native';
 import {createMMKV} from 'react-native-mmkv';
 import * as v from 'valibot';
 import {create} from 'zustand';
-import {logFailure} from '../platform/failureLog';
 import {defineMessages} from '../../core/wording/defineMessages';
+import {logFailure} from '../platform/failureLog';
 import {showToast} from './toast';
 
 const m = defineMessages({

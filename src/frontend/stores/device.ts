@@ -1,6 +1,6 @@
-import {randomUUID} from '../platform/randomUuid';
 import * as v from 'valibot';
 import {UuidSchema} from '../../core/wire/fields';
+import {randomUUID} from '../platform/randomUuid';
 import {createStoredState, listOf} from './createStoredState';
 
 /** Far more than an outbox can hold at once. */

@@ -1,9 +1,9 @@
-import {randomUUID} from '../platform/randomUuid';
 import * as v from 'valibot';
 import type {Level} from '../../core/levels';
 import {REPORT_INTERVAL} from '../../core/reportRules';
 import {seoulIso} from '../../core/seoulTime';
 import {NewReportSchema} from '../../core/wire/device';
+import {randomUUID} from '../platform/randomUuid';
 import {createStoredState, listOf} from './createStoredState';
 
 const ReportSchema = v.object({

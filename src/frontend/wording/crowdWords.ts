@@ -3,11 +3,9 @@ import type {Reading} from '../../core/freshness';
 import type {Level} from '../../core/levels';
 import type {Trend} from '../../core/trend';
 import {compareWithUsual, type Typical} from '../../core/typical';
+import {defineMessages} from '../../core/wording/defineMessages';
 import {levelWord} from '../../core/wording/levelWords';
-import {defineMessages} from './defineMessages';
-import {momentText} from './timeWords';
-
-export {levelWord, sourceText} from '../../core/wording/levelWords';
+import {momentText} from '../../core/wording/timeWords';
 
 const trends = defineMessages({
   rising: {
@@ -55,6 +53,7 @@ const m = defineMessages({
   headCount: {
     id: 'crowd.headCount',
     defaultMessage: '{range} people · measured {time}',
+    description: '{range} is like "9,000–9,500"',
   },
 });
 

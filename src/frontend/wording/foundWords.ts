@@ -1,7 +1,7 @@
 import type {IntlShape} from 'react-intl';
 import type {Named} from '../../core/names';
 import type {FoundBy} from '../../core/wire/places';
-import {defineMessages} from './defineMessages';
+import {defineMessages} from '../../core/wording/defineMessages';
 import {distanceText} from './distanceWords';
 import {nameOf, shortNameOf} from './placeNames';
 

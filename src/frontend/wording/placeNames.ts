@@ -2,7 +2,7 @@ import type {IntlShape} from 'react-intl';
 import {shortNamesOf, type Named} from '../../core/names';
 import {REGIONS_BY_CODE, type Region} from '../../core/regions';
 import type {AreaCategory} from '../../core/wire/areas';
-import {defineMessages} from './defineMessages';
+import {defineMessages} from '../../core/wording/defineMessages';
 
 const categories = defineMessages<AreaCategory>({
   park: {

@@ -1,4 +1,4 @@
-import {defineMessages} from './defineMessages';
+import {defineMessages} from '../../core/wording/defineMessages';
 
 /** Words that several screens use. */
 export const sharedMessages = defineMessages({
@@ -8,7 +8,11 @@ export const sharedMessages = defineMessages({
   cancel: {id: 'shared.cancel', defaultMessage: 'Cancel'},
   close: {id: 'shared.close', defaultMessage: 'Close'},
   delete: {id: 'shared.delete', defaultMessage: 'Delete'},
-  directions: {id: 'shared.directions', defaultMessage: 'Directions'},
+  directions: {
+    id: 'shared.directions',
+    defaultMessage: 'Directions',
+    description: 'A button that opens a route in a map app',
+  },
   failed: {
     id: 'shared.failed',
     defaultMessage: 'Couldn’t load',
@@ -22,7 +26,11 @@ export const sharedMessages = defineMessages({
     defaultMessage: 'No forecast for this date',
   },
   noReadings: {id: 'shared.noReadings', defaultMessage: 'No current readings'},
-  now: {id: 'shared.now', defaultMessage: 'Now'},
+  now: {
+    id: 'shared.now',
+    defaultMessage: 'Now',
+    description: 'The current moment on a time axis',
+  },
   openMap: {id: 'shared.openMap', defaultMessage: 'Open the map'},
   retry: {id: 'shared.retry', defaultMessage: 'Retry'},
   serverFault: {
@@ -51,13 +59,29 @@ export const sharedMessages = defineMessages({
     id: 'shared.mayBeClosed',
     defaultMessage: 'May be closed — check opening hours',
   },
-  updated: {id: 'shared.updated', defaultMessage: 'Updated {time}'},
+  updated: {
+    id: 'shared.updated',
+    defaultMessage: 'Updated {time}',
+    description: '{time} is a clock time, with its day if that is not today',
+  },
 });
 
 export const tabMessages = defineMessages({
   Map: {id: 'tabs.map', defaultMessage: 'Map'},
-  Weekend: {id: 'tabs.weekend', defaultMessage: 'Weekend'},
-  Stars: {id: 'tabs.stars', defaultMessage: 'Stars'},
-  Courses: {id: 'tabs.courses', defaultMessage: 'Courses'},
+  Weekend: {
+    id: 'tabs.weekend',
+    defaultMessage: 'Weekend',
+    description: 'A tab: forecasts for tourist sites nationwide',
+  },
+  Stars: {
+    id: 'tabs.stars',
+    defaultMessage: 'Stars',
+    description: 'A tab: the user’s favourite places',
+  },
+  Courses: {
+    id: 'tabs.courses',
+    defaultMessage: 'Courses',
+    description: 'A tab: planned routes through 2 to 5 places',
+  },
   Settings: {id: 'tabs.settings', defaultMessage: 'Settings'},
 });

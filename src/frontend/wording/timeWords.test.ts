@@ -1,5 +1,5 @@
-import {intlFor} from './intl';
 import {spokenHour} from '../../core/wording/timeWords';
+import {intlFor} from './intl';
 
 test.each([
   [0, '00:00', '밤 12시'],

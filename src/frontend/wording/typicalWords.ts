@@ -3,10 +3,10 @@ import type {DayShape, Span} from '../../core/dayShape';
 import type {Level} from '../../core/levels';
 import {hourLabel, weekdayOf, type Slot} from '../../core/seoulTime';
 import type {Typical} from '../../core/typical';
-import {levelWord} from '../../core/wording/levelWords';
-import {usualText} from './crowdWords';
 import {defineMessages} from '../../core/wording/defineMessages';
-import {spokenHour, weekdayName} from './timeWords';
+import {levelWord} from '../../core/wording/levelWords';
+import {spokenHour, weekdayName} from '../../core/wording/timeWords';
+import {usualText} from './crowdWords';
 
 const m = defineMessages({
   recorded: {
@@ -72,7 +72,11 @@ const m = defineMessages({
     description: 'Some hours of the day have too little data',
   },
   allDay: {id: 'typical.allDay', defaultMessage: 'all day'},
-  before: {id: 'typical.before', defaultMessage: 'before {hour}'},
+  before: {
+    id: 'typical.before',
+    defaultMessage: 'before {hour}',
+    description: 'From midnight until this hour',
+  },
   from: {
     id: 'typical.from',
     defaultMessage: 'from {hour}',

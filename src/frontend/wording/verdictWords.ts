@@ -3,8 +3,8 @@ import {hourOf} from '../../core/seoulTime';
 import type {Verdict} from '../../core/verdict';
 import {defineMessages} from '../../core/wording/defineMessages';
 import {levelWord} from '../../core/wording/levelWords';
+import {spokenHour} from '../../core/wording/timeWords';
 import {lastSeenText} from './crowdWords';
-import {spokenHour} from './timeWords';
 
 const m = defineMessages({
   good: {id: 'verdict.good', defaultMessage: 'Good time to go'},
@@ -37,6 +37,7 @@ const m = defineMessages({
   unknownLater: {
     id: 'verdict.unknownLater',
     defaultMessage: '{level} now — not enough data for later',
+    description: 'The level is known, but the next hour has no records',
   },
   onlyNow: {
     id: 'verdict.onlyNow',

@@ -6,14 +6,14 @@ import {
   type MapLinks,
 } from '../../../core/directions';
 import type {LatLng} from '../../../core/geometry';
-import {useUserPosition} from '../../hooks/useUserPosition';
-import {Button} from '../Button';
-import {ModalSheet} from '../ModalSheet';
-import {showToast} from '../../stores/toast';
 import {defineMessages} from '../../../core/wording/defineMessages';
-import {sharedMessages} from '../../wording/sharedMessages';
+import {useUserPosition} from '../../hooks/useUserPosition';
 import {logFailure} from '../../platform/failureLog';
 import {APP_ID, openMapApp, openWebMap} from '../../platform/openMapApp';
+import {showToast} from '../../stores/toast';
+import {sharedMessages} from '../../wording/sharedMessages';
+import {Button} from '../Button';
+import {ModalSheet} from '../ModalSheet';
 
 const m = defineMessages({
   naver: {id: 'directions.naver', defaultMessage: 'Naver Map'},

@@ -1,8 +1,8 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
+import {sourceText} from '../../../core/wording/levelWords';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {sourceText} from '../../wording/crowdWords';
 import {Text} from '../Text';
 
 /** Marks a page whose values are not live. */

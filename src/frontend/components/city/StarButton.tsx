@@ -1,9 +1,9 @@
 import {useIntl} from 'react-intl';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {useCity} from '../../contexts/CityContext';
 import {pauseTaps} from '../../hooks/useTapPause';
 import {starActions, useStars, type KeptStar} from '../../stores/stars';
 import {showToast} from '../../stores/toast';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {starName} from '../../wording/starWords';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';

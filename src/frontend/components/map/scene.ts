@@ -20,9 +20,9 @@ import {
   type SceneCircle,
 } from './circles';
 import {onScreen, pointAt, type Frame} from './frame';
-import {labelAt, type MapLabel} from './labels/mapLabel';
 import type {Labelling} from './labels/labelling';
 import {layOutLabels} from './labels/layOutLabels';
+import {labelAt, type MapLabel} from './labels/mapLabel';
 import {NO_PAINTS, type Paints} from './paints';
 
 /** All that either renderer draws, laid out for one frame. */

@@ -2,10 +2,10 @@ import {Controller, type Control} from 'react-hook-form';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {CourseProblems} from '../../../core/courses';
-import {PickerField} from '../../components/PickerField';
-import {SourceTag} from '../../components/city/SourceTag';
-import {TextField} from '../../components/TextField';
 import {defineMessages} from '../../../core/wording/defineMessages';
+import {SourceTag} from '../../components/city/SourceTag';
+import {PickerField} from '../../components/PickerField';
+import {TextField} from '../../components/TextField';
 import {MARGIN} from '../../lib/theme';
 import {Field} from './Field';
 import type {CourseForm} from './useCourseDraft';
@@ -15,7 +15,11 @@ const m = defineMessages({
   departure: {id: 'course.departure', defaultMessage: 'Departure (Seoul time)'},
   date: {id: 'course.date', defaultMessage: 'Departure date'},
   time: {id: 'course.time', defaultMessage: 'Departure time'},
-  stops: {id: 'course.stops', defaultMessage: 'Stops'},
+  stops: {
+    id: 'course.stops',
+    defaultMessage: 'Stops',
+    description: 'A noun: the places of a course, in order',
+  },
 });
 
 export function CourseFields({

@@ -1,7 +1,7 @@
 import {useRef, useState, type ReactElement, type RefObject} from 'react';
 import {Platform, StyleSheet} from 'react-native';
-import type {FlatList} from 'react-native-gesture-handler';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import type {FlatList} from 'react-native-gesture-handler';
 import {withArrivals} from '../../../core/courses';
 import {useTapPause} from '../../hooks/useTapPause';
 import {StopRow} from './StopRow';

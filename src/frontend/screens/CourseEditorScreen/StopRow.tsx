@@ -1,16 +1,16 @@
 import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, View} from 'react-native';
 import type {CourseStop} from '../../../core/courses';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {momentText} from '../../../core/wording/timeWords';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {useStopName} from '../../hooks/useStopName';
-import {spokenSiteName} from '../../wording/forecastWords';
 import {MARGIN, TARGET} from '../../lib/theme';
-import {momentText} from '../../../core/wording/timeWords';
 import {touchAction} from '../../platform/touchAction';
+import {spokenSiteName} from '../../wording/forecastWords';
 import {ArrivalLevel} from './ArrivalLevel';
 
 const m = defineMessages({
@@ -20,7 +20,11 @@ const m = defineMessages({
     description:
       '{time} is such as "14:30", with a day when it is not the departure’s',
   },
-  stay: {id: 'stop.stay', defaultMessage: 'Stay {minutes} min'},
+  stay: {
+    id: 'stop.stay',
+    defaultMessage: 'Stay {minutes} min',
+    description: 'How long the user stays at a course’s stop',
+  },
   shorter: {id: 'stop.shorter', defaultMessage: 'Shorter stay'},
   longer: {id: 'stop.longer', defaultMessage: 'Longer stay'},
   up: {id: 'stop.up', defaultMessage: 'Move up'},

@@ -7,17 +7,17 @@ import {
   MAX_STOPS,
   type Course,
 } from '../../../core/courses';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconButton} from '../../components/IconButton';
 import {Page} from '../../components/Page';
+import {MARGIN} from '../../lib/theme';
+import type {StackParams} from '../../navigation/routes';
 import {courseActions, useCourses} from '../../stores/courses';
 import {orTellUnsaved} from '../../stores/createStoredState';
 import {showToast} from '../../stores/toast';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {sharedMessages} from '../../wording/sharedMessages';
-import {MARGIN} from '../../lib/theme';
-import type {StackParams} from '../../navigation/routes';
 import {CourseFields} from './CourseFields';
 import {GoneCourse} from './GoneCourse';
 import {PlacePicker} from './PlacePicker';
@@ -34,6 +34,7 @@ const m = defineMessages({
   deleteText: {
     id: 'course.deleteText',
     defaultMessage: '“{name}” will be gone for good.',
+    description: '{name} is what the user called the course',
   },
   discardTitle: {
     id: 'course.discardTitle',
@@ -43,7 +44,11 @@ const m = defineMessages({
     id: 'course.discardText',
     defaultMessage: 'This course has changes that are not saved.',
   },
-  discard: {id: 'course.discard', defaultMessage: 'Discard'},
+  discard: {
+    id: 'course.discard',
+    defaultMessage: 'Discard',
+    description: 'A button that throws away unsaved changes',
+  },
 });
 
 export function CourseEditorScreen({

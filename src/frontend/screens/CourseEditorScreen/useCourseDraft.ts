@@ -13,8 +13,8 @@ import {
 } from '../../../core/seoulTime';
 import {useCity} from '../../contexts/CityContext';
 import {useServices} from '../../contexts/ServicesContext';
-import {courseActions} from '../../stores/courses';
 import {randomUUID} from '../../platform/randomUuid';
+import {courseActions} from '../../stores/courses';
 
 export type CourseForm = {
   name: string;

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {Course} from '../../../core/courses';
 import {seoulClock, seoulDate} from '../../../core/seoulTime';
+import {dateSeenFrom} from '../../../core/wording/timeWords';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
@@ -10,9 +11,8 @@ import {Touchable} from '../../components/Touchable';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useStopName} from '../../hooks/useStopName';
-import {sharedMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
-import {dateSeenFrom} from '../../../core/wording/timeWords';
+import {sharedMessages} from '../../wording/sharedMessages';
 
 export function CourseRow({
   course,

@@ -3,15 +3,15 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import type {Course} from '../../../core/courses';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Button} from '../../components/Button';
+import {DirectionsSheet} from '../../components/city/DirectionsSheet';
 import {List} from '../../components/List';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
 import {useCourses} from '../../stores/courses';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {CourseRow} from './CourseRow';
-import {DirectionsSheet} from '../../components/city/DirectionsSheet';
 
 const m = defineMessages({
   empty: {

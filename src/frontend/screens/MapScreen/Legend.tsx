@@ -3,16 +3,17 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {LEVELS} from '../../../core/levels';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {levelWord} from '../../../core/wording/levelWords';
 import {HatchedRect} from '../../components/HatchedRect';
 import {DOT_RADII} from '../../components/map/paints';
 import {Text} from '../../components/Text';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {rowSlotOf, shownLevelsAt} from '../../hooks/shownLevels';
-import {useMapView} from '../../stores/mapView';
-import {levelWord, usualText} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
 import {LEVEL_SWATCHES} from '../../lib/theme';
+import {useMapView} from '../../stores/mapView';
+import {usualText} from '../../wording/crowdWords';
 
 const m = defineMessages({
   approximate: {

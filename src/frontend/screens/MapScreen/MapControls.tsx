@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {IconButton} from '../../components/IconButton';
 import {ModalSheet} from '../../components/ModalSheet';
 import {useTheme} from '../../contexts/ThemeContext';
 import {TARGET} from '../../lib/theme';
 import {mapViewActions, useMapView} from '../../stores/mapView';
-import {defineMessages} from '../../wording/defineMessages';
 import {Legend} from './Legend';
 import {ScaleBar} from './ScaleBar';
 import {useGoToUser} from './useGoToUser';

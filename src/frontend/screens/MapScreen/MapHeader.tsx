@@ -10,10 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {IconButton} from '../../components/IconButton';
 import {useRefresh} from '../../hooks/useFeed';
 import {clamp} from '../../lib/clamp';
-import {defineMessages} from '../../wording/defineMessages';
 import {TARGET} from '../../lib/theme';
 import {StatusPill} from './StatusPill';
 

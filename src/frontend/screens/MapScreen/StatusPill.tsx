@@ -1,5 +1,8 @@
 import {useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {levelWord, sourceText} from '../../../core/wording/levelWords';
+import {momentText, slotText} from '../../../core/wording/timeWords';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -7,15 +10,16 @@ import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useShownHour, type ShownHour} from '../../hooks/shownLevels';
 import {useFeed, useRefresh} from '../../hooks/useFeed';
-import {mapViewActions} from '../../stores/mapView';
-import {levelWord, sourceText} from '../../wording/crowdWords';
-import {defineMessages} from '../../wording/defineMessages';
-import {sharedMessages} from '../../wording/sharedMessages';
 import {FLOATING_SHADOW, TARGET} from '../../lib/theme';
-import {momentText, slotText} from '../../wording/timeWords';
+import {mapViewActions} from '../../stores/mapView';
+import {sharedMessages} from '../../wording/sharedMessages';
 
 const m = defineMessages({
-  typical: {id: 'map.typical', defaultMessage: 'Typical · {slot}'},
+  typical: {
+    id: 'map.typical',
+    defaultMessage: 'Typical · {slot}',
+    description: 'The map shows recorded values; {slot} is like "Fri 19:00"',
+  },
   typicalHoliday: {
     id: 'map.typicalHoliday',
     defaultMessage: 'Typical · holiday {slot}',

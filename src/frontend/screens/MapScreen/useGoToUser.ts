@@ -1,8 +1,8 @@
 import {SEOUL_BOUNDS, withinBounds} from '../../../core/geometry';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {useUserPosition} from '../../hooks/useUserPosition';
 import {mapViewActions} from '../../stores/mapView';
 import {showToast} from '../../stores/toast';
-import {defineMessages} from '../../wording/defineMessages';
 
 const m = defineMessages({
   unavailable: {

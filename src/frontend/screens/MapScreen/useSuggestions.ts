@@ -4,6 +4,7 @@ import {distanceKm} from '../../../core/geometry';
 import {hourOf} from '../../../core/seoulTime';
 import {isNight, suggestAreas} from '../../../core/suggestions';
 import {defineMessages} from '../../../core/wording/defineMessages';
+import {slotText} from '../../../core/wording/timeWords';
 import {useCity} from '../../contexts/CityContext';
 import {shownLevelsAt, useShownHour} from '../../hooks/shownLevels';
 import type {Area} from '../../lib/area';
@@ -12,7 +13,6 @@ import {usualText} from '../../wording/crowdWords';
 import {distanceText} from '../../wording/distanceWords';
 import {categoryWord} from '../../wording/placeNames';
 import {sharedMessages} from '../../wording/sharedMessages';
-import {slotText} from '../../wording/timeWords';
 import {usePositionInSeoul} from './usePositionInSeoul';
 
 const live = defineMessages({

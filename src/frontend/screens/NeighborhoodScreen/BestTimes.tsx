@@ -4,13 +4,13 @@ import {bestTimesOf} from '../../../core/bestTimes';
 import {visitingHours} from '../../../core/dayShape';
 import {slotOf, weekdayOf} from '../../../core/seoulTime';
 import {defineMessages} from '../../../core/wording/defineMessages';
+import {weekdayName} from '../../../core/wording/timeWords';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {Area} from '../../lib/area';
 import {choiceOfSlot} from '../../stores/mapView';
-import {weekdayName} from '../../wording/timeWords';
 import {spanText} from '../../wording/typicalWords';
 import {useShowOnMap} from './useShowOnMap';
 

@@ -5,6 +5,7 @@ import type {Measured} from '../../../core/measuredHours';
 import {slotOf, type Slot} from '../../../core/seoulTime';
 import {TYPICAL_DATES, type Typical} from '../../../core/typical';
 import {defineMessages} from '../../../core/wording/defineMessages';
+import {slotText} from '../../../core/wording/timeWords';
 import {IconButton} from '../../components/IconButton';
 import {LevelMark} from '../../components/LevelMark';
 import {Text, TEXT_VARIANTS} from '../../components/Text';
@@ -13,7 +14,6 @@ import type {Area} from '../../lib/area';
 import {estimateTextWidth} from '../../lib/labelFitting';
 import {TARGET} from '../../lib/theme';
 import type {TimeChoice} from '../../stores/mapView';
-import {slotText} from '../../wording/timeWords';
 import {
   closedText,
   measuredText,

@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {IconButton} from '../../components/IconButton';
 import {Heading, Text} from '../../components/Text';
-import {defineMessages} from '../../../core/wording/defineMessages';
 
 const m = defineMessages({
   asText: {id: 'chart.asText', defaultMessage: 'Show as text'},

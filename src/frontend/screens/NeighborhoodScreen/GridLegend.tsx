@@ -1,12 +1,12 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {GridCell} from '../../../core/wire/crowds';
-import {CELL_EDGE, cellShades} from '../../components/map/circles';
-import {SourceTag} from '../../components/city/SourceTag';
-import {Text} from '../../components/Text';
-import {useTheme} from '../../contexts/ThemeContext';
 import {defineMessages} from '../../../core/wording/defineMessages';
 import {fullDateText} from '../../../core/wording/timeWords';
+import {SourceTag} from '../../components/city/SourceTag';
+import {CELL_EDGE, cellShades} from '../../components/map/circles';
+import {Text} from '../../components/Text';
+import {useTheme} from '../../contexts/ThemeContext';
 
 const m = defineMessages({
   unit: {

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {boundsOf, type LatLng} from '../../../core/geometry';
 import {nearestTo} from '../../../core/hitTest';
 import type {GridCell} from '../../../core/wire/crowds';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Adjustable} from '../../components/Adjustable';
 import {cameraShowing} from '../../components/map/camera';
 import {frameFor} from '../../components/map/frame';
@@ -12,7 +13,6 @@ import {SceneMap} from '../../components/map/SceneMap';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {Area} from '../../lib/area';
-import {defineMessages} from '../../wording/defineMessages';
 
 const m = defineMessages({
   label: {

@@ -1,13 +1,13 @@
 import {useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {Notice} from '../../components/Notice';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {fullDateText} from '../../../core/wording/timeWords';
 import {Awaiting} from '../../components/Awaiting';
+import {Notice} from '../../components/Notice';
 import {useGrid} from '../../hooks/api/grid';
 import type {Area} from '../../lib/area';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {sharedMessages} from '../../wording/sharedMessages';
-import {fullDateText} from '../../../core/wording/timeWords';
 import {GridLegend} from './GridLegend';
 import {GridMap} from './GridMap';
 

@@ -1,10 +1,10 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {LEVELS} from '../../../core/levels';
+import {defineMessages} from '../../../core/wording/defineMessages';
+import {levelWord} from '../../../core/wording/levelWords';
 import {Heading, Text} from '../../components/Text';
 import {useReportCounts} from '../../hooks/api/reports';
-import {levelWord} from '../../wording/crowdWords';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {failureText} from '../../wording/failureWords';
 import {sharedMessages} from '../../wording/sharedMessages';
 

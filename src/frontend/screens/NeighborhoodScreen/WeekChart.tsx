@@ -7,12 +7,12 @@ import {LEVELS, scoreOf, type Level} from '../../../core/levels';
 import {hourDigits} from '../../../core/seoulTime';
 import type {TypicalWeek} from '../../../core/typical';
 import type {Gate} from '../../../core/wire/areas';
+import {weekdayName} from '../../../core/wording/timeWords';
 import {ChartText} from '../../components/ChartText';
 import {HatchedRect} from '../../components/HatchedRect';
 import {UnsteadyMarks} from '../../components/UnsteadyMarks';
 import {useTheme} from '../../contexts/ThemeContext';
 import {LEVEL_SWATCHES} from '../../lib/theme';
-import {weekdayName} from '../../wording/timeWords';
 import {cellOf, MONDAY_FIRST, type WeekLayout} from './weekLayout';
 
 const GAP = 1.5;

@@ -2,15 +2,16 @@ import {useNavigation, type RouteProp} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {AwaitingAreas} from '../../components/city/AwaitingAreas';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Button} from '../../components/Button';
-import {ReadingDetails} from '../../components/city/ReadingDetails';
+import {AreaActions} from '../../components/city/AreaActions';
+import {AwaitingAreas} from '../../components/city/AwaitingAreas';
 import {FeedNotices} from '../../components/city/FeedNotices';
+import {ReadingDetails} from '../../components/city/ReadingDetails';
+import {StarButton} from '../../components/city/StarButton';
+import {VerdictPanel} from '../../components/city/VerdictPanel';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
-import {StarButton} from '../../components/city/StarButton';
-import {AreaActions} from '../../components/city/AreaActions';
-import {VerdictPanel} from '../../components/city/VerdictPanel';
 import {Heading, Text} from '../../components/Text';
 import {ToggleRow} from '../../components/ToggleRow';
 import {useCity} from '../../contexts/CityContext';
@@ -18,11 +19,10 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useShareArea} from '../../hooks/useShareArea';
 import {useVerdict} from '../../hooks/useVerdict';
 import type {Area} from '../../lib/area';
-import {defineMessages} from '../../wording/defineMessages';
-import {nameOf, subtitleOf} from '../../wording/placeNames';
-import {sharedMessages} from '../../wording/sharedMessages';
 import {MARGIN, PAGE_WIDTH} from '../../lib/theme';
 import {BACK_TO_MAP, type StackParams} from '../../navigation/routes';
+import {nameOf, subtitleOf} from '../../wording/placeNames';
+import {sharedMessages} from '../../wording/sharedMessages';
 import {PopulationGrid} from './PopulationGrid';
 import {ReportCounts} from './ReportCounts';
 import {ReportSheet} from './ReportSheet';
@@ -34,7 +34,11 @@ const m = defineMessages({
     defaultMessage: 'This neighborhood is not on the city’s list.',
   },
   report: {id: 'place.report', defaultMessage: 'Report crowd level'},
-  reportShort: {id: 'place.reportShort', defaultMessage: 'Report'},
+  reportShort: {
+    id: 'place.reportShort',
+    defaultMessage: 'Report',
+    description: 'A verb: tell us how crowded it is',
+  },
   grid: {id: 'place.grid', defaultMessage: 'Population grid'},
 });
 

@@ -1,7 +1,7 @@
 import type {IntlShape} from 'react-intl';
 import {LEVELS} from '../../../core/levels';
-import {clamp} from '../../lib/clamp';
 import {levelWord} from '../../../core/wording/levelWords';
+import {clamp} from '../../lib/clamp';
 import {estimateTextWidth} from '../../lib/labelFitting';
 
 const EDGE = 14;

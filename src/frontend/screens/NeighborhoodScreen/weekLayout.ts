@@ -1,8 +1,8 @@
 import type {IntlShape} from 'react-intl';
 import {hourOf, slotOf, weekdayOf, type Slot} from '../../../core/seoulTime';
+import {weekdayName} from '../../../core/wording/timeWords';
 import {clamp} from '../../lib/clamp';
 import {estimateTextWidth} from '../../lib/labelFitting';
-import {weekdayName} from '../../wording/timeWords';
 
 /** The rows, which keep the weekend together at the foot. */
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];

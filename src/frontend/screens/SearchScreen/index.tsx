@@ -2,21 +2,21 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {distanceKm} from '../../../core/geometry';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {AwaitingAreas} from '../../components/city/AwaitingAreas';
-import {ListRow} from '../../components/ListRow';
-import {FeedNotices} from '../../components/city/FeedNotices';
-import {PageMessage} from '../../components/PageMessage';
 import {CurrentLevel} from '../../components/city/CurrentLevel';
+import {FeedNotices} from '../../components/city/FeedNotices';
+import {ListRow} from '../../components/ListRow';
+import {PageMessage} from '../../components/PageMessage';
 import {SearchPage} from '../../components/SearchPage';
 import {useCity} from '../../contexts/CityContext';
 import {useSelectArea} from '../../hooks/useSelectArea';
 import {useUserPosition} from '../../hooks/useUserPosition';
 import type {Area} from '../../lib/area';
-import {defineMessages} from '../../wording/defineMessages';
+import {BACK_TO_MAP} from '../../navigation/routes';
 import {distanceText} from '../../wording/distanceWords';
 import {foundAreaText} from '../../wording/foundWords';
 import {categoryWord, inLanguage} from '../../wording/placeNames';
-import {BACK_TO_MAP} from '../../navigation/routes';
 import {useListedAreas} from './useListedAreas';
 
 const m = defineMessages({

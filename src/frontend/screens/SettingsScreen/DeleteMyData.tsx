@@ -5,10 +5,10 @@ import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {DockedNotice} from '../../components/DockedNotice';
 import {useServices} from '../../contexts/ServicesContext';
+import {wipeLocalData} from '../../services/wipeLocalData';
 import {orTellUnsaved} from '../../stores/createStoredState';
 import {useDevice} from '../../stores/device';
 import {sharedMessages} from '../../wording/sharedMessages';
-import {wipeLocalData} from '../../services/wipeLocalData';
 
 const m = defineMessages({
   button: {id: 'deletion.button', defaultMessage: 'Delete my data'},

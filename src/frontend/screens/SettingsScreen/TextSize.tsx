@@ -2,15 +2,15 @@ import Slider from '@react-native-community/slider';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Adjustable} from '../../components/Adjustable';
 import {Heading, Text, TEXT_VARIANTS} from '../../components/Text';
 import {useTheme} from '../../contexts/ThemeContext';
-import {settingsActions} from '../../stores/settings';
-import {verdictText} from '../../wording/verdictWords';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {MAX_TEXT_SCALE, TARGET} from '../../lib/theme';
 import {useSystemTextScale} from '../../platform/systemTextScale';
 import {touchAction} from '../../platform/touchAction';
+import {settingsActions} from '../../stores/settings';
+import {verdictText} from '../../wording/verdictWords';
 
 const m = defineMessages({
   title: {id: 'settings.textSize', defaultMessage: 'Text size'},

@@ -1,22 +1,22 @@
 import * as Linking from 'expo-linking';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Button} from '../../components/Button';
 import {ChoiceGroup} from '../../components/ChoiceGroup';
 import {Page} from '../../components/Page';
 import {Heading, Text} from '../../components/Text';
+import {usePushPermission} from '../../hooks/usePushPermission';
+import {MARGIN} from '../../lib/theme';
+import {logFailureOf} from '../../platform/failureLog';
+import {PRIVACY_LINK} from '../../platform/links';
 import {
   LANGUAGE_CHOICES,
   settingsActions,
   THEME_CHOICES,
   useSettings,
 } from '../../stores/settings';
-import {usePushPermission} from '../../hooks/usePushPermission';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {tabMessages} from '../../wording/sharedMessages';
-import {MARGIN} from '../../lib/theme';
-import {logFailureOf} from '../../platform/failureLog';
-import {PRIVACY_LINK} from '../../platform/links';
 import {DeleteMyData, PendingDeletion} from './DeleteMyData';
 import {TextSize} from './TextSize';
 

@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {PickerField} from '../../components/PickerField';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {CurrentLevel} from '../../components/city/CurrentLevel';
 import {StarButton} from '../../components/city/StarButton';
+import {PickerField} from '../../components/PickerField';
 import {Text} from '../../components/Text';
 import {ToggleRow} from '../../components/ToggleRow';
 import {Touchable} from '../../components/Touchable';
 import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {starActions, type KeptStar} from '../../stores/stars';
-import {defineMessages} from '../../../core/wording/defineMessages';
-import {starMessages, starName} from '../../wording/starWords';
 import {MARGIN} from '../../lib/theme';
+import {starActions, type KeptStar} from '../../stores/stars';
+import {starMessages, starName} from '../../wording/starWords';
 
 const m = defineMessages({
   quietAlert: {

@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {FeedNotices} from '../../components/city/FeedNotices';
 import {List} from '../../components/List';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {PageMessage} from '../../components/PageMessage';
-import {useStars, wantsAlerts} from '../../stores/stars';
 import {usePushPermission} from '../../hooks/usePushPermission';
-import {defineMessages} from '../../../core/wording/defineMessages';
-import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {MARGIN} from '../../lib/theme';
+import {useStars, wantsAlerts} from '../../stores/stars';
+import {sharedMessages, tabMessages} from '../../wording/sharedMessages';
 import {StarRow} from './StarRow';
 import {SyncNotice} from './SyncNotice';
 

@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {REGIONS, type Region} from '../../../core/regions';
+import {defineMessages} from '../../../core/wording/defineMessages';
 import {Button} from '../../components/Button';
 import {ChoiceGroup} from '../../components/ChoiceGroup';
 import {ModalSheet} from '../../components/ModalSheet';
-import {defineMessages} from '../../../core/wording/defineMessages';
 import {regionChoiceText} from '../../wording/forecastWords';
 import {inLanguage, nameOf} from '../../wording/placeNames';
 

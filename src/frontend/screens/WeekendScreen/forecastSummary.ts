@@ -3,12 +3,12 @@ import {FORECAST_LEVELS} from '../../../core/levels';
 import type {Region} from '../../../core/regions';
 import type {TouristForecast} from '../../../core/wire/outings';
 import type {Source} from '../../../core/wire/status';
-import {levelWord, sourceText} from '../../../core/wording/levelWords';
 import {defineMessages} from '../../../core/wording/defineMessages';
-import {weekendLink} from '../../platform/links';
-import {siteRegionText} from '../../wording/placeNames';
-import {regionChoiceText, spokenSiteName} from '../../wording/forecastWords';
+import {levelWord, sourceText} from '../../../core/wording/levelWords';
 import {dateSeenFrom} from '../../../core/wording/timeWords';
+import {weekendLink} from '../../platform/links';
+import {regionChoiceText, spokenSiteName} from '../../wording/forecastWords';
+import {siteRegionText} from '../../wording/placeNames';
 
 const m = defineMessages({
   title: {

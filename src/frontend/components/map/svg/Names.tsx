@@ -5,11 +5,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import {shapeContains} from '../../../../core/geometry';
 import {clamp} from '../../../lib/clamp';
+import {OWN_LAYER} from '../../../platform/ownLayer';
 import {pointAt, type Frame} from '../frame';
 import {LabelView} from '../labels/LabelView';
 import type {MapLabel} from '../labels/mapLabel';
 import type {Scene} from '../scene';
-import {OWN_LAYER} from './ownLayer';
 
 /** Names ride along in a pan, and fade out in a zoom rather than swell. */
 export function Names({scene, live}: {scene: Scene; live: SharedValue<Frame>}) {

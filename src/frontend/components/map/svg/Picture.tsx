@@ -1,6 +1,7 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
+import {OWN_LAYER} from '../../../platform/ownLayer';
 import {STATIONS_WITHIN_METRES_PER_DP} from '../labels/bearings';
 import type {Scene} from '../scene';
 import {AreaDots, AreaShapes} from './AreaLayers';
@@ -12,7 +13,6 @@ import {
   Leaders,
   Outline,
 } from './MarkLayers';
-import {OWN_LAYER} from './ownLayer';
 import {G} from './shapes';
 import {FarSubway, NearSubway} from './Subway';
 

@@ -6,7 +6,7 @@ import Animated, {
 import {Text, TEXT_VARIANTS} from '../../../components/Text';
 import {useTheme} from '../../../contexts/ThemeContext';
 import {estimateTextWidth} from '../../../lib/labelFitting';
-import {OWN_LAYER} from '../../../components/map/svg/ownLayer';
+import {OWN_LAYER} from '../../../platform/ownLayer';
 import type {StopText} from './stopText';
 import {useShownStop} from './useShownStop';
 

@@ -4,9 +4,9 @@ import {WEEKDAYS} from '../../../../core/dayShape';
 import {isWeekdayHoliday} from '../../../../core/holidays';
 import {DAY, HOUR, slotOf} from '../../../../core/seoulTime';
 import {defineMessages} from '../../../../core/wording/defineMessages';
+import {dateText} from '../../../../core/wording/timeWords';
 import {Text} from '../../../components/Text';
 import {useCity} from '../../../contexts/CityContext';
-import {dateText} from '../../../wording/timeWords';
 import type {Bars} from './bars';
 
 const m = defineMessages({

@@ -4,11 +4,11 @@ import {memo, useCallback, useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {Slot} from '../../../../core/seoulTime';
+import {defineMessages} from '../../../../core/wording/defineMessages';
 import {IconButton} from '../../../components/IconButton';
 import {useCity} from '../../../contexts/CityContext';
 import {useTheme} from '../../../contexts/ThemeContext';
 import {mapViewActions, useMapView} from '../../../stores/mapView';
-import {defineMessages} from '../../../../core/wording/defineMessages';
 import {choiceAfter, choiceAtStop, timelineOf} from './timeline';
 
 const m = defineMessages({

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {useTheme} from '../../../contexts/ThemeContext';
-import {OWN_LAYER} from '../../../components/map/svg/ownLayer';
+import {OWN_LAYER} from '../../../platform/ownLayer';
 import {
   barWidthAt,
   GROUND_Y,

@@ -20,12 +20,14 @@ type Props = {stops: Stop[]; day: Day; areaId: string | undefined};
 export function TrackNotice({stops, day, areaId}: Props) {
   const intl = useIntl();
   const {colors} = useTheme();
-  const {weekLoad, nowSlot} = useCity();
+  const {areas, weekLoad, nowSlot} = useCity();
   const missing = useMissingDayText(
     day === 'next' ? weekdayOf(nowSlot) : day,
     areaId,
   );
 
+  // Until there is a map, its own message speaks for the whole screen.
+  if (areas.length === 0) return null;
   const failed = weekLoad.status === 'failed';
   if (weekLoad.status !== 'loaded')
     return (

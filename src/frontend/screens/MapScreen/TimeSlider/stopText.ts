@@ -2,10 +2,10 @@ import type {IntlShape} from 'react-intl';
 import {hourLabel, hourOf} from '../../../../core/seoulTime';
 import {defineMessages} from '../../../../core/wording/defineMessages';
 import {levelWord} from '../../../../core/wording/levelWords';
+import {slotText} from '../../../../core/wording/timeWords';
 import type {City} from '../../../contexts/CityContext';
 import {usualText} from '../../../wording/crowdWords';
 import {sharedMessages} from '../../../wording/sharedMessages';
-import {slotText} from '../../../wording/timeWords';
 import {closedText, measuredText} from '../../../wording/typicalWords';
 import type {Stop} from './useStops';
 
