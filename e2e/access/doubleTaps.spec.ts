@@ -90,3 +90,14 @@ test('two taps on the search button leave its field ready for typing', async ({
   await tapTwice(app, page.getByRole('button', {name: /^Search/}), {gap: 200});
   await expect(page.getByRole('textbox')).toBeFocused();
 });
+
+test('two taps on a place in the strip do not reach the card that opens under the finger', async ({
+  app,
+  page,
+}) => {
+  await app.openMap();
+  await tapTwice(app, app.strip.getByRole('button').first());
+  await expect(app.card).toBeVisible();
+  await expect(page.getByTestId('place-verdict')).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -70,6 +70,22 @@ test('the card and the detail page share the verdict and hand the place to a map
     .toMatch(/^kakaomap:\/\/route\?ep=37\.55\d*,126\.9\d*&by=publictransit$/);
 });
 
+test('off Now, Share sends the day’s sentence and a link to that place, day and hour', async ({
+  app,
+  page,
+  server,
+}) => {
+  await standInHandOffs(page);
+  const link = '/?place=POI068&day=6&hour=15';
+  await app.openMap(link);
+  const sentence = await page.getByTestId('day-sentence').textContent();
+  expect(sentence).toMatch(/^Saturdays: usually calm before \d\d:00/);
+  await app.button('Share').tap();
+  await expect
+    .poll(() => page.evaluate(() => window.shared))
+    .toEqual([`Seongsu · ${sentence}\nSample data\n${server.url}${link}`]);
+});
+
 test('the strip keeps its five while they are compared, and starts from the first after a pan', async ({
   app,
 }) => {

@@ -5,14 +5,14 @@ import type {Area} from '../lib/area';
 import {mapViewActions} from '../stores/mapView';
 
 /** Selects an area that was picked by name, as a tap on its middle would. */
-export function useSelectArea() {
+export function useSelectArea(select = mapViewActions.select) {
   const {areas} = useCity();
   return useCallback(
     (area: Area) =>
-      mapViewActions.select(
+      select(
         area.id,
         withAreasAtItsDot(areas, area).map(({id}) => id),
       ),
-    [areas],
+    [areas, select],
   );
 }

@@ -131,23 +131,25 @@ function AtHour({area, hour, maxScale}: Props & {hour: ShownHour}) {
 
   return (
     <>
-      {tight && verdict}
-      <Text variant="label" maxScale={maxScale ?? 1.5} testID="day-sentence">
-        {loaded
-          ? sentence
-          : intl.formatMessage(
-              status === 'failed'
-                ? sharedMessages.weekFailed
-                : sharedMessages.loading,
-            )}
-      </Text>
-      {!tight && verdict}
-      {loaded && (
-        <LevelLabel
-          level={typical?.level}
-          text={`${hourLabel(hourOf(hour.slot))} · ${steadinessText(intl, typical, hour.rowSlot)}`}
-        />
-      )}
+      <View style={styles.answer}>
+        {tight && verdict}
+        <Text variant="label" maxScale={maxScale ?? 1.5} testID="day-sentence">
+          {loaded
+            ? sentence
+            : intl.formatMessage(
+                status === 'failed'
+                  ? sharedMessages.weekFailed
+                  : sharedMessages.loading,
+              )}
+        </Text>
+        {!tight && verdict}
+        {loaded && (
+          <LevelLabel
+            level={typical?.level}
+            text={`${hourLabel(hourOf(hour.slot))} · ${steadinessText(intl, typical, hour.rowSlot)}`}
+          />
+        )}
+      </View>
       <Actions
         area={area}
         onShare={() => shareHour(loaded && sentence, hour.rowSlot)}

@@ -1,12 +1,10 @@
-import {memo, useCallback, useEffect, useRef} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {areasContaining} from '../../../core/hitTest';
 import {defineMessages} from '../../../core/wording/defineMessages';
 import {Heading, Text} from '../../components/Text';
-import {useCity} from '../../contexts/CityContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import type {Area} from '../../lib/area';
+import {useSelectArea} from '../../hooks/useSelectArea';
 import {TARGET} from '../../lib/theme';
 import {mapViewActions, useMapView} from '../../stores/mapView';
 import {AreaChip} from './AreaChip';
@@ -40,7 +38,7 @@ export function SuggestionStrip({
 }
 
 const Suggestions = memo(function Suggestions({form}: {form: StripForm}) {
-  const {areas} = useCity();
+  const compare = useSelectArea(mapViewActions.compare);
   const {title, suggestions, emptyText} = useSuggestions();
   const selectedId = useMapView(view => view.selectedId);
   const scroller = useRef<ScrollView>(null);
@@ -51,15 +49,6 @@ const Suggestions = memo(function Suggestions({form}: {form: StripForm}) {
   useEffect(() => {
     scroller.current?.scrollTo({x: 0, animated: false});
   }, [listed]);
-
-  const compare = useCallback(
-    (area: Area) =>
-      mapViewActions.compare(
-        area.id,
-        areasContaining(areas, area.centroid).map(({id}) => id),
-      ),
-    [areas],
-  );
 
   // Keyed by place: a step rewords the chips, which is cheaper than making new ones.
   const chips = suggestions.map((suggestion, place) => (
