@@ -67,11 +67,13 @@ export async function driveApp(page, server) {
         ],
       ),
 
-    stored: name =>
-      page.evaluate(
-        key => JSON.parse(localStorage.getItem(key)).state,
-        `user\\${name}`,
-      ),
+    /** Waits for the store's first write, which may come after the page has loaded. */
+    async stored(name) {
+      const read = () =>
+        page.evaluate(key => localStorage.getItem(key), `user\\${name}`);
+      await expect.poll(read).not.toBeNull();
+      return JSON.parse(await read()).state;
+    },
 
     get: async (path, headers = {}) =>
       (await fetch(server.url + path, {headers})).json(),

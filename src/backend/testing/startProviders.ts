@@ -8,8 +8,6 @@ import {makeTempDir} from './throwawayDatabase';
 
 type Override = {status?: number; body: string | object} | 'hang' | undefined;
 
-export type TestProviders = Awaited<ReturnType<typeof startProviders>>;
-
 /** The outside services on loopback, and the settings of a live server that uses them. */
 export async function startProviders({
   now = Date.now,

@@ -22,8 +22,6 @@ export type TestServerOptions = {
   pushChannel?: PushChannel;
 };
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
 /** The real server on a free loopback port, with a clock that stands still and no timers. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const {areasFile, recording, standInData} = options;

@@ -20,8 +20,6 @@ export const SHORTEST_FREE_SLIP = 7;
 const [WORD_EDGE, TERM_EDGE] = [1, 2];
 
 export type OnFit = (term: number, fit: number) => void;
-export type TermList = ReturnType<typeof termListOf>;
-
 const isVowel = (letter = '') => letter >= 'ㅏ' && letter <= 'ㅣ';
 
 function isOneSlip(key: string, other: string): boolean {
