@@ -20,6 +20,8 @@ const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
 type Options = {
   /** How long a shared cache may keep the reply. A browser always asks again. */
   sharedSeconds: number;
+  /** The clock for the Date header, instead of the machine's. */
+  datedBy?: () => number;
 };
 
 /** A JSON reply that is serialised once and compressed once, however many ask for it. */
@@ -29,7 +31,10 @@ export class PreparedReply {
   private readonly headers: Record<string, string>;
   private readonly encoded: {[key in Encoding]?: Promise<Buffer>} = {};
 
-  constructor(value: unknown, options: Options) {
+  constructor(
+    value: unknown,
+    private readonly options: Options,
+  ) {
     this.body = Buffer.from(JSON.stringify(value));
     const hash = createHash('sha1').update(this.body).digest('base64url');
     this.tag = `"${hash.slice(0, 16)}"`;
@@ -43,6 +48,8 @@ export class PreparedReply {
   /** Sets the headers and returns the body. */
   answer(request: FastifyRequest, reply: FastifyReply) {
     reply.headers(this.headers);
+    const {datedBy} = this.options;
+    if (datedBy) reply.header('date', new Date(datedBy()).toUTCString());
     if (request.headers['if-none-match']?.includes(this.tag)) {
       reply.code(304);
       return '';

@@ -1,30 +1,15 @@
-import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {Status} from '../../core/wire/status';
 import {API} from '../../core/wire/api';
-import {PreparedReply} from '../http/preparedReply';
+import {preparedPer} from '../http/preparedReply';
 import type {Router} from '../http/router';
 import type {Services} from '../services';
-
-/** The app sets its clock by this reply's Date, so it comes from the clock that dates the readings. */
-class DatedReply extends PreparedReply {
-  constructor(
-    status: Status,
-    private readonly now: () => number,
-  ) {
-    super(status, {sharedSeconds: 0});
-  }
-
-  override answer(request: FastifyRequest, reply: FastifyReply) {
-    reply.header('date', new Date(this.now()).toUTCString());
-    return super.answer(request, reply);
-  }
-}
 
 export function statusRoutes(
   router: Router,
   {settings, now, feedLog, typical, databaseStatus}: Services,
 ) {
-  let held: {text: string; reply: DatedReply} | undefined;
+  // The app sets its clock by this reply's Date, so it comes from the clock that dates the readings.
+  const replyFor = preparedPer({sharedSeconds: 0, datedBy: now});
   router.read(API.status, () => {
     const status: Status = {
       source: settings.source,
@@ -38,8 +23,6 @@ export function statusRoutes(
       holidays: typical.holidayStatus(),
       database: databaseStatus(),
     };
-    const text = JSON.stringify(status);
-    if (held?.text !== text) held = {text, reply: new DatedReply(status, now)};
-    return held.reply;
+    return replyFor('', JSON.stringify(status), () => status);
   });
 }

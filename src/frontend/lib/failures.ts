@@ -11,6 +11,11 @@ export class ApiRefusal extends Error {
   }
 }
 
+/** Whether the server turned a request down with this code of docs/api.md. */
+export function isRefusal(error: unknown, code: string): boolean {
+  return error instanceof ApiRefusal && error.code === code;
+}
+
 /** Only a refusal is about the request itself. The others may pass by themselves. */
 export type FailureKind = 'offline' | 'refused' | 'serverFault';
 

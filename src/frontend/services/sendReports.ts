@@ -1,12 +1,11 @@
 import {REPORT_IS_RECENT_FOR} from '../../core/reportRules';
 import {API} from '../../core/wire/api';
-import {failureKindOf} from '../lib/failures';
+import {failureKindOf, isRefusal} from '../lib/failures';
 import {logFailure} from '../platform/failureLog';
 import {storedDeviceId} from '../stores/device';
 import {isQueued, reportActions, useReports} from '../stores/reports';
 import {syncTroubleActions} from '../stores/syncTrouble';
 import type {ApiClient} from './apiClient';
-import {isRefusal} from './isRefusal';
 
 /** One that the server cannot take yet stays queued, and holds up no other. */
 export async function sendReports(api: ApiClient, clock: () => number) {

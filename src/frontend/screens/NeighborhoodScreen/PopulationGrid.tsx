@@ -30,7 +30,7 @@ type Props = {
   area: Area;
   width: number;
   /** Called when its spinner is laid out, and when what replaces that is, but at no later resize. */
-  onAppear?: () => void;
+  onAppear: () => void;
 };
 
 export function PopulationGrid({area, width, onAppear}: Props) {
@@ -41,7 +41,7 @@ export function PopulationGrid({area, width, onAppear}: Props) {
   const laidOutPending = useRef<boolean>(undefined);
 
   function onLayout() {
-    if (laidOutPending.current !== isPending) onAppear?.();
+    if (laidOutPending.current !== isPending) onAppear();
     laidOutPending.current = isPending;
   }
 

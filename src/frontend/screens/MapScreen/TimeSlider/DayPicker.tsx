@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {WEEKDAYS} from '../../../../core/dayShape';
 import {weekdayOf} from '../../../../core/seoulTime';
 import {defineMessages} from '../../../../core/wording/defineMessages';
 import {weekdayName} from '../../../../core/wording/timeWords';
@@ -53,7 +54,7 @@ function useDayChoices() {
       ),
   });
 
-  const weekdays = Array.from({length: 7}, (_, ahead) => {
+  const weekdays = WEEKDAYS.map(ahead => {
     const day = (weekdayOf(nowSlot) + ahead) % 7;
     const name = weekdayName(intl, day, 'long');
     return {
